@@ -22,11 +22,12 @@ function getOccurrence(dayKey: DayKey, time: TimeOfDay, timeZone: string): Remin
 
 /** Returns the first occurrence of the local `time` that is strictly after `now`. */
 export function getNextOccurrence(now: ZonedTime, time: TimeOfDay): ReminderOccurrence {
-  const todayKey = getDayKey(now);
-  const today = getOccurrence(todayKey, time, now.timeZone);
-  return today.timestamp > now.timestamp
-    ? today
-    : getOccurrence(addDays(todayKey, 1), time, now.timeZone);
+  // The search starts at yesterday, because a DST gap can move `time` past the day boundary.
+  let occurrence = getOccurrence(addDays(getDayKey(now), -1), time, now.timeZone);
+  while (occurrence.timestamp <= now.timestamp) {
+    occurrence = getOccurrence(addDays(occurrence.dayKey, 1), time, now.timeZone);
+  }
+  return occurrence;
 }
 
 /** Returns the day keys of the next EVENING_SERIES_LENGTH occurrences of the local `time`. */
