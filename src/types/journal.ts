@@ -30,3 +30,8 @@ export interface SpreadRecord {
   nightReversed: boolean;
   drawnAt: string;
 }
+
+export interface RecordCounts {
+  dayCount: number;
+  spreadCount: number;
+}

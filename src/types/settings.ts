@@ -9,3 +9,5 @@ export interface Settings {
   onboarded: boolean;
   dayBoundaryHour: 4;
 }
+
+export type ReminderTimes = Pick<Settings, 'morningTime' | 'eveningTime'>;
