@@ -7,6 +7,7 @@ const TRANSFORMED_PACKAGES = [
   'expo',
   'p-limit',
   'p-timeout',
+  'react-error-boundary',
   'react-native',
   'yocto-queue',
 ];

@@ -1,0 +1,44 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getCard } from '../data/deck';
+import { formatCardLabel } from '../domain/labels';
+import { CARD_PAPER_COLOR, CARD_SHADOW } from '../theme/colors';
+import { getCardFrame } from '../theme/layout';
+import type { DrawnCard } from '../types/deck';
+
+interface CardImageProps {
+  card: DrawnCard;
+  width: number;
+  hasShadow?: boolean;
+}
+
+/** Android decodes a bundled image at its full size, so small cards use the thumbnail. */
+const MAX_THUMBNAIL_WIDTH = 64;
+
+export function CardImage({ card, width, hasShadow = false }: CardImageProps): ReactElement {
+  const { name, imageAsset } = getCard(card.cardId);
+  const frame = getCardFrame(width);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={formatCardLabel(name, card.reversed)}
+      style={[styles.card, frame, hasShadow && styles.shadow]}
+    >
+      <Image
+        accessibilityLabel=""
+        source={width > MAX_THUMBNAIL_WIDTH ? imageAsset.full : imageAsset.thumbnail}
+        recyclingKey={String(card.cardId)}
+        cachePolicy="memory"
+        style={[frame, card.reversed && styles.reversed]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { backgroundColor: CARD_PAPER_COLOR },
+  shadow: { boxShadow: CARD_SHADOW },
+  reversed: { transform: [{ rotate: '180deg' }] },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GAP, PANEL_RADIUS } from '../theme/layout';
+import { useTheme } from '../theme/useTheme';
+import { Button } from './Button';
+import { FailurePanel } from './FailurePanel';
+
+interface LoadStatusProps {
+  hasFailed: boolean;
+  onRetry: () => void;
+}
+
+const SKELETON_PROPORTIONS = [6, 1, 1];
+
+/** Replaces a screen's content until its data is loaded: a skeleton, or the read failure. */
+export function LoadStatus({ hasFailed, onRetry }: LoadStatusProps): ReactElement {
+  const colors = useTheme();
+  if (hasFailed) {
+    return (
+      <FailurePanel
+        title="Couldn't open your journal"
+        message="Nothing has been changed or removed. Your records are still on this phone."
+      >
+        <Button label="Try again" onPress={onRetry} />
+      </FailurePanel>
+    );
+  }
+  return (
+    <View accessible role="progressbar" aria-label="Loading" aria-busy style={styles.skeleton}>
+      {SKELETON_PROPORTIONS.map((flexGrow, index) => (
+        <View
+          key={index}
+          style={[styles.block, { flexGrow, backgroundColor: colors.surfaceMuted }]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { flexGrow: 1, minHeight: 240, gap: GAP, opacity: 0.6 },
+  block: { borderRadius: PANEL_RADIUS },
+});
