@@ -1,0 +1,25 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { AccessibilityInfo } from 'react-native';
+import { revealSpread } from '../state/journalActions';
+import { getSpreadQueryKey } from '../state/queryClient';
+import type { SpreadRecord } from '../types/journal';
+import type { Stored } from '../types/storage';
+import type { DayKey } from '../types/time';
+import { useServices } from './useRuntime';
+import { useWriteMutation, type WriteMutation } from './useWriteMutation';
+
+export function useSpread(dayKey: DayKey): UseQueryResult<Stored<SpreadRecord>> {
+  const { journalRepository } = useServices();
+  return useQuery({
+    queryKey: getSpreadQueryKey(dayKey),
+    queryFn: () => journalRepository.getSpread(dayKey),
+  });
+}
+
+export function useRevealSpread(dayKey: DayKey): WriteMutation {
+  return useWriteMutation('revealSpread', async runtime => {
+    await revealSpread(runtime, dayKey);
+    runtime.services.haptics.triggerImpact();
+    AccessibilityInfo.announceForAccessibility('Your three cards are revealed');
+  });
+}
