@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { FailurePanel } from '../../components/FailurePanel';
+import { LoadStatus } from '../../components/LoadStatus';
+import { ScrollContent } from '../../components/ScrollContent';
+import { getStoredValue } from '../../domain/stored';
+import { useRetryFailedReads } from '../../hooks/useAppLifecycle';
+import { useTodayDraw, useTodayKey } from '../../hooks/useToday';
+import { DeleteDayButton } from '../dayDetail/DeleteDayButton';
+import { StreakPill } from './StreakPill';
+import { TodayContent } from './TodayContent';
+import { TodayHeader } from './TodayHeader';
+
+export function TodayScreen(): ReactElement {
+  const todayKey = useTodayKey();
+  const draw = useTodayDraw();
+  const retryFailedReads = useRetryFailedReads();
+
+  function renderBody(): ReactElement {
+    switch (draw.status) {
+      case 'loading':
+      case 'failed':
+        return <LoadStatus hasFailed={draw.status === 'failed'} onRetry={retryFailedReads} />;
+      case 'unreadable':
+        return (
+          <FailurePanel
+            title="Today's record couldn't be read"
+            message="Your other days aren't affected. Delete this one to draw a new card for today."
+          >
+            <DeleteDayButton dayKey={todayKey} />
+          </FailurePanel>
+        );
+      default:
+        return <TodayContent day={getStoredValue(draw)} />;
+    }
+  }
+
+  // The key resets the scroll position and the reveal when the day changes. The pill starts
+  // loading the history, so it mounts only after today's record has been read.
+  return (
+    <ScrollContent key={todayKey}>
+      <TodayHeader
+        todayKey={todayKey}
+        accessory={draw.status !== 'loading' && <StreakPill todayKey={todayKey} />}
+      />
+      {renderBody()}
+    </ScrollContent>
+  );
+}
