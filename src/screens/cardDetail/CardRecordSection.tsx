@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CardFan } from '../../components/artwork/CardFan';
+import { MessagePanel } from '../../components/MessagePanel';
+import { SectionTitle } from '../../components/SectionTitle';
+import { GAP } from '../../theme/layout';
+import type { CardStatistics } from '../../types/statistics';
+import { CardTotals } from './CardTotals';
+
+interface CardRecordSectionProps {
+  card: CardStatistics;
+}
+
+/** The totals and the title of the list of days that follows them. */
+export function CardRecordSection({ card }: CardRecordSectionProps): ReactElement {
+  if (card.count === 0) {
+    return (
+      <MessagePanel
+        illustration={<CardFan cardWidth={40} />}
+        title="Not drawn yet"
+        message="Each day that this is your card is kept here, with its mark and line."
+      />
+    );
+  }
+  return (
+    <View style={styles.section}>
+      <CardTotals card={card} />
+      <SectionTitle>Days with this card</SectionTitle>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: GAP },
+});

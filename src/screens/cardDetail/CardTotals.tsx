@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Figure } from '../../components/Figure';
+import { Panel } from '../../components/Panel';
+import { RatingIcon } from '../../components/RatingIcon';
+import { Text } from '../../components/Text';
+import { RATINGS } from '../../domain/dayRecord';
+import { RATING_LABELS } from '../../domain/labels';
+import { getRatingCount } from '../../domain/statistics';
+import { layout } from '../../theme/layout';
+import { RATING_COLOR_TOKENS } from '../../theme/symbols';
+import { useTheme } from '../../theme/useTheme';
+import type { CardStatistics } from '../../types/statistics';
+
+interface CardTotalsProps {
+  card: CardStatistics;
+}
+
+export function CardTotals({ card }: CardTotalsProps): ReactElement {
+  const colors = useTheme();
+  const ratingCounts = RATINGS.map(rating => ({ rating, count: getRatingCount(card, rating) }));
+  const barSegments = ratingCounts.filter(({ count }) => count > 0);
+  return (
+    <Panel>
+      <View style={layout.wrappingRow}>
+        <Figure label="Drawn" value={card.count} />
+        <Figure label="Upright" value={card.uprightCount} />
+        <Figure label="Reversed" value={card.reversedCount} />
+      </View>
+      <View
+        style={[styles.bar, barSegments.length === 0 && { backgroundColor: colors.surfaceMuted }]}
+      >
+        {barSegments.map(({ rating, count }) => (
+          <View
+            key={rating}
+            style={{ flex: count, backgroundColor: colors[RATING_COLOR_TOKENS[rating]] }}
+          />
+        ))}
+      </View>
+      <View style={layout.wrappingRow}>
+        {ratingCounts.map(({ rating, count }) => (
+          <View
+            key={rating}
+            accessible
+            role="group"
+            aria-label={`${RATING_LABELS[rating]}: ${count}`}
+            style={styles.legendItem}
+          >
+            <RatingIcon rating={rating} size={16} />
+            <Text variant="caption">{RATING_LABELS[rating]}</Text>
+            <Text variant="captionStrong">{count}</Text>
+          </View>
+        ))}
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: 2, height: 8, borderRadius: 4, overflow: 'hidden' },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+});

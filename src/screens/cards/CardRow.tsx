@@ -1,0 +1,101 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CardImage } from '../../components/CardImage';
+import { LinkRow } from '../../components/ListRow';
+import { RatingIcon } from '../../components/RatingIcon';
+import { Text } from '../../components/Text';
+import { getCard } from '../../data/deck';
+import { formatShortDate, getRelativeDayName } from '../../domain/dateFormat';
+import { RATINGS } from '../../domain/dayRecord';
+import { formatCount, pluralizeNoun, RATING_LABELS } from '../../domain/labels';
+import { getRatingCount } from '../../domain/statistics';
+import type { CardStatistics } from '../../types/statistics';
+import type { DayKey } from '../../types/time';
+import { CardSilhouette } from './CardSilhouette';
+
+interface CardRowProps {
+  card: CardStatistics;
+  todayKey: DayKey;
+  onPress: (cardId: number) => void;
+}
+
+const THUMBNAIL_WIDTH = 40;
+
+function describeLastDraw(lastDayKey: DayKey | null, todayKey: DayKey): string {
+  return lastDayKey === null
+    ? 'Not met yet'
+    : `Last drawn ${getRelativeDayName(lastDayKey, todayKey) ?? formatShortDate(lastDayKey, todayKey)}`;
+}
+
+function describeRatings(card: CardStatistics): string[] {
+  return RATINGS.map(rating => `${RATING_LABELS[rating]} ${getRatingCount(card, rating)}`);
+}
+
+function CardRowContent({ card, todayKey, onPress }: CardRowProps): ReactElement {
+  const { cardId, count } = card;
+  const { name } = getCard(cardId);
+  const isMet = count > 0;
+  const textColor = isMet ? 'text' : 'textMuted';
+  const lastDraw = describeLastDraw(card.lastDayKey, todayKey);
+  return (
+    <LinkRow
+      accessibleName={[
+        name,
+        formatCount(count, 'time'),
+        ...(isMet ? describeRatings(card) : []),
+        lastDraw,
+      ].join(', ')}
+      leading={
+        isMet ? (
+          <CardImage card={{ cardId, reversed: false }} width={THUMBNAIL_WIDTH} />
+        ) : (
+          <CardSilhouette width={THUMBNAIL_WIDTH} />
+        )
+      }
+      onPress={() => onPress(cardId)}
+      style={styles.row}
+    >
+      <View style={styles.columns}>
+        <View style={styles.details}>
+          <Text variant="heading" color={textColor}>
+            {name}
+          </Text>
+          {isMet && (
+            <View style={styles.ratings}>
+              {RATINGS.map(rating => (
+                <View key={rating} style={styles.rating}>
+                  <RatingIcon rating={rating} size={14} />
+                  <Text variant="caption" color="textMuted">
+                    {getRatingCount(card, rating)}
+                  </Text>
+                </View>
+              ))}
+            </View>
+          )}
+          <Text variant="caption" color="textMuted">
+            {lastDraw}
+          </Text>
+        </View>
+        <View style={styles.count}>
+          <Text variant="subtitle" color={textColor}>
+            {count}
+          </Text>
+          <Text variant="caption" color="textMuted">
+            {pluralizeNoun(count, 'time')}
+          </Text>
+        </View>
+      </View>
+    </LinkRow>
+  );
+}
+
+export const CardRow = memo(CardRowContent);
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 8 },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  details: { flex: 1, gap: 2 },
+  ratings: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
+  rating: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  count: { minWidth: 34, alignItems: 'center', marginRight: -6 },
+});
