@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getCard } from '../data/deck';
 import { formatCardLabel } from '../domain/labels';
-import { CARD_PAPER_COLOR, CARD_SHADOW } from '../theme/colors';
-import { getCardFrame } from '../theme/layout';
+import { CARD_PAPER_COLOR } from '../theme/colors';
+import { getCardFrame, getCardShadow } from '../theme/layout';
 import type { DrawnCard } from '../types/deck';
 
 interface CardImageProps {
@@ -24,7 +24,7 @@ export function CardImage({ card, width, hasShadow = false }: CardImageProps): R
       accessible
       role="img"
       aria-label={formatCardLabel(name, card.reversed)}
-      style={[styles.card, frame, hasShadow && styles.shadow]}
+      style={[styles.card, frame, hasShadow && getCardShadow(width)]}
     >
       <Image
         accessibilityLabel=""
@@ -39,6 +39,5 @@ export function CardImage({ card, width, hasShadow = false }: CardImageProps): R
 
 const styles = StyleSheet.create({
   card: { backgroundColor: CARD_PAPER_COLOR },
-  shadow: { boxShadow: CARD_SHADOW },
   reversed: { transform: [{ rotate: '180deg' }] },
 });

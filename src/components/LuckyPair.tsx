@@ -34,7 +34,7 @@ export function LuckyPair({ orientation, onPress }: LuckyPairProps): ReactElemen
       aria-label={describePair(orientation)}
       accessibilityHint="Shows why these belong to the card"
       onPress={() => onPress(orientation)}
-      style={styles.pair}
+      style={[styles.pair, { borderColor: colors.border }]}
     >
       <View style={styles.column}>
         <View style={styles.leading}>
@@ -80,9 +80,10 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: COLUMN_GAP,
     rowGap: 12,
-    paddingVertical: 13,
+    paddingVertical: 12,
     paddingLeft: 16 + SWATCH_COLUMN_WIDTH,
-    paddingRight: 8,
+    paddingRight: 12,
+    borderTopWidth: 1,
   },
   column: { flexGrow: 1, maxWidth: '100%' },
   leading: {

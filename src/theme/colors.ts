@@ -71,5 +71,5 @@ export const BRAND_HALO_COLOR = 'rgba(139, 122, 226, 0.42)';
 
 /** The margin of the card scans, shown while an image decodes. */
 export const CARD_PAPER_COLOR = '#FFFFFF';
-export const CARD_SHADOW = '0px 10px 24px rgba(18, 16, 29, 0.32)';
+export const CARD_SHADOW_COLOR = 'rgba(18, 16, 29, 0.32)';
 export const TOAST_SHADOW = '0px 4px 16px rgba(18, 16, 29, 0.24)';

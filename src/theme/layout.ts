@@ -1,4 +1,5 @@
 import { StyleSheet, type ViewStyle } from 'react-native';
+import { CARD_SHADOW_COLOR } from './colors';
 
 export const SCREEN_PADDING = 16;
 export const PANEL_PADDING = 16;
@@ -12,7 +13,7 @@ export const TAB_BAR_HEIGHT = 56;
 export const PRESSED_OPACITY = 0.65;
 
 /** Width divided by height of the card images. */
-export const CARD_ASPECT_RATIO = 720 / 1234;
+const CARD_ASPECT_RATIO = 720 / 1234;
 
 interface CardFrame {
   width: number;
@@ -22,6 +23,12 @@ interface CardFrame {
 
 export function getCardFrame(width: number): CardFrame {
   return { width, height: Math.round(width / CARD_ASPECT_RATIO), borderRadius: width * 0.05 };
+}
+
+export function getCardShadow(width: number): ViewStyle {
+  return {
+    boxShadow: `0px ${Math.ceil(width * 0.06)}px ${Math.ceil(width * 0.15)}px ${CARD_SHADOW_COLOR}`,
+  };
 }
 
 /** Returns the width of a screen's main card, sized so that its panel fits in the window. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
-import { BRAND_COLORS, CARD_SHADOW } from '../../theme/colors';
-import { getCardFrame } from '../../theme/layout';
+import { BRAND_COLORS } from '../../theme/colors';
+import { getCardFrame, getCardShadow } from '../../theme/layout';
 import { buildRayPath, buildStarPath } from './paths';
 
 interface CardBackProps {
@@ -31,7 +31,7 @@ const MOON_AND_STARS = [
 export function CardBack({ width }: CardBackProps): ReactElement {
   const frame = getCardFrame(width);
   return (
-    <View aria-hidden style={[styles.card, frame]}>
+    <View aria-hidden style={[styles.card, frame, getCardShadow(width)]}>
       <Svg width={frame.width} height={frame.height} viewBox="0 0 280 480">
         <G fill="none" stroke={BRAND_COLORS.accent} strokeLinecap="round">
           <Rect x={11} y={11} width={258} height={458} rx={7} strokeWidth={1.6} />
@@ -53,5 +53,5 @@ export function CardBack({ width }: CardBackProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { backgroundColor: BRAND_COLORS.surface, boxShadow: CARD_SHADOW },
+  card: { backgroundColor: BRAND_COLORS.surface },
 });

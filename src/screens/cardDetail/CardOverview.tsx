@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CardImage } from '../../components/CardImage';
-import { Divider } from '../../components/Divider';
 import { LuckyPair } from '../../components/LuckyPair';
 import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
@@ -44,7 +43,6 @@ export function CardOverview({ card }: CardOverviewProps): ReactElement {
             </Text>
             <Text variant="bodySerifSmall">{orientation.meaning}</Text>
           </View>
-          <Divider />
           <LuckyPair orientation={orientation} onPress={openLuckyPair} />
         </Panel>
       ))}

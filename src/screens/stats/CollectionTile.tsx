@@ -44,5 +44,5 @@ export function CollectionTile({
 const styles = StyleSheet.create({
   tile: { gap: 2 },
   bar: { flexDirection: 'row', height: 8, marginTop: 4, borderRadius: 4, overflow: 'hidden' },
-  chevron: { position: 'absolute', top: 14, right: 4 },
+  chevron: { position: 'absolute', top: 14, right: 6 },
 });

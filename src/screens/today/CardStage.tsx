@@ -24,7 +24,7 @@ interface CardStageProps {
 
 /** Widths relative to the main card. The evening card leaves room for the section above it. */
 const FACE_DOWN_SCALE = 1.08;
-const EVENING_SCALE = 0.8;
+const EVENING_SCALE = 0.72;
 
 /** The card, its halo and the disc of lucky colour that expands until it fills the panel. */
 export function CardStage({ orientation, timeline, isEvening }: CardStageProps): ReactElement {

@@ -20,7 +20,7 @@ export function DrawPrompt(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  prompt: { alignItems: 'center', gap: 14, paddingHorizontal: 8, paddingVertical: 28 },
+  prompt: { alignItems: 'center', gap: 14, paddingHorizontal: 8, paddingVertical: 25 },
   compactPrompt: { gap: 10, paddingVertical: PANEL_PADDING },
   button: { width: 220 },
 });

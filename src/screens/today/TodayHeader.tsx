@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { formatLongDate } from '../../domain/dateFormat';
 import { layout } from '../../theme/layout';
-import { useIsCompactWindow } from '../../theme/windowSize';
+import { useHasLargeText, useIsCompactWindow } from '../../theme/windowSize';
 import type { DayKey } from '../../types/time';
 
 interface TodayHeaderProps {
@@ -11,19 +11,27 @@ interface TodayHeaderProps {
   accessory: ReactNode;
 }
 
+/** Reserves the space of `accessory`, so nothing moves when it appears after the history loads. */
 export function TodayHeader({ todayKey, accessory }: TodayHeaderProps): ReactElement {
   const isCompact = useIsCompactWindow();
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={[layout.wrappingRow, styles.header]}>
-      <Text role="heading" variant={isCompact ? 'heading' : 'subtitle'} style={layout.shrink}>
+    <View style={[styles.header, !hasLargeText && styles.row]}>
+      <Text
+        role="heading"
+        variant={isCompact ? 'heading' : 'subtitle'}
+        style={!hasLargeText && layout.fill}
+      >
         {formatLongDate(todayKey, todayKey)}
       </Text>
-      {accessory}
+      <View style={hasLargeText ? styles.stackedAccessory : styles.accessory}>{accessory}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  // Reserves the height of the streak pill, which appears once the history has loaded.
-  header: { minHeight: 32, marginTop: 12 },
+  header: { gap: 4, marginTop: 12 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  accessory: { minWidth: 102, minHeight: 32, alignItems: 'flex-end', justifyContent: 'center' },
+  stackedAccessory: { minHeight: 48, alignItems: 'flex-start', justifyContent: 'center' },
 });
