@@ -1,3 +1,5 @@
+import { installConsoleGuard } from './consoleGuard';
+
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock(
   'react-native-safe-area-context',
@@ -5,3 +7,5 @@ jest.mock(
 );
 
 require('react-native-reanimated').setUpTests();
+
+installConsoleGuard();
