@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { deleteDay, saveDayLog } from '../state/journalActions';
-import { getDayQueryKey } from '../state/queryClient';
+import { getDayQueryOptions } from '../state/queries';
 import type { DayLog, DayRecord } from '../types/journal';
 import type { Stored } from '../types/storage';
 import type { DayKey } from '../types/time';
@@ -9,10 +9,7 @@ import { useWriteMutation, type WriteMutation } from './useWriteMutation';
 
 export function useDay(dayKey: DayKey): UseQueryResult<Stored<DayRecord>> {
   const { journalRepository } = useServices();
-  return useQuery({
-    queryKey: getDayQueryKey(dayKey),
-    queryFn: () => journalRepository.getDay(dayKey),
-  });
+  return useQuery(getDayQueryOptions(journalRepository, dayKey));
 }
 
 export function useSaveDayLog(dayKey: DayKey): WriteMutation<DayLog> {

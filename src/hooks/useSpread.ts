@@ -1,7 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { AccessibilityInfo } from 'react-native';
 import { revealSpread } from '../state/journalActions';
-import { getSpreadQueryKey } from '../state/queryClient';
+import { getSpreadQueryOptions } from '../state/queries';
 import type { SpreadRecord } from '../types/journal';
 import type { Stored } from '../types/storage';
 import type { DayKey } from '../types/time';
@@ -10,10 +10,7 @@ import { useWriteMutation, type WriteMutation } from './useWriteMutation';
 
 export function useSpread(dayKey: DayKey): UseQueryResult<Stored<SpreadRecord>> {
   const { journalRepository } = useServices();
-  return useQuery({
-    queryKey: getSpreadQueryKey(dayKey),
-    queryFn: () => journalRepository.getSpread(dayKey),
-  });
+  return useQuery(getSpreadQueryOptions(journalRepository, dayKey));
 }
 
 export function useRevealSpread(dayKey: DayKey): WriteMutation {

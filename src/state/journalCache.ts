@@ -9,16 +9,27 @@ import {
   getSpreadQueryKey,
   HISTORY_QUERY_KEY,
   JOURNAL_QUERY_KEY,
+  RECORD_COUNTS_QUERY_KEY,
 } from './queryClient';
 import type { Runtime } from './runtime';
 
-// These functions copy a completed write into memory. They are synchronous, so the copies are
-// applied in the order in which the repository completed the writes.
+// The exported functions copy a completed write into memory. They are synchronous, so the copies
+// are applied in the order in which the repository completed the writes.
 
-function replaceQueryData<T>(queryClient: QueryClient, queryKey: QueryKey, data: Stored<T>): void {
+/**
+ * Discards the queries' data and reloads the active ones. A load that has already resolved cannot
+ * be cancelled and still publishes its result, so the reset waits for the cancellation.
+ */
+async function reloadQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.resetQueries({ queryKey });
+}
+
+function cacheRecord<T>(queryClient: QueryClient, queryKey: QueryKey, data: Stored<T>): void {
   // A read that started before the write would otherwise overwrite `data`.
   queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, data);
+  reloadQueries(queryClient, RECORD_COUNTS_QUERY_KEY);
 }
 
 export function cacheDay(
@@ -29,14 +40,14 @@ export function cacheDay(
   if (store.getState().todayKey === dayKey) {
     store.setState({ todayDraw: stored });
   }
-  replaceQueryData(queryClient, getDayQueryKey(dayKey), stored);
+  cacheRecord(queryClient, getDayQueryKey(dayKey), stored);
 
   const history = queryClient.getQueryData<JournalHistory>(HISTORY_QUERY_KEY);
   if (history) {
     queryClient.setQueryData(HISTORY_QUERY_KEY, replaceHistoryDay(history, dayKey, stored));
   } else {
     // A load in progress may already have passed `dayKey`, so it restarts.
-    queryClient.resetQueries({ queryKey: HISTORY_QUERY_KEY });
+    reloadQueries(queryClient, HISTORY_QUERY_KEY);
   }
 }
 
@@ -45,10 +56,10 @@ export function cacheSpread(
   dayKey: DayKey,
   stored: Stored<SpreadRecord>,
 ): void {
-  replaceQueryData(queryClient, getSpreadQueryKey(dayKey), stored);
+  cacheRecord(queryClient, getSpreadQueryKey(dayKey), stored);
 }
 
 export function clearJournalCache({ store, queryClient }: Runtime): void {
   store.setState({ todayDraw: { status: 'missing' } });
-  queryClient.resetQueries({ queryKey: JOURNAL_QUERY_KEY });
+  reloadQueries(queryClient, JOURNAL_QUERY_KEY);
 }
