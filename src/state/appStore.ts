@@ -30,3 +30,20 @@ export function createAppStore(now: ZonedTime): AppStore {
     isEvening: isEveningTime(now),
   }));
 }
+
+/**
+ * Makes `dayKey` today, unless `now` is in another day. Returns whether it did. The caller reads
+ * `now` after the storage call that produced `todayDraw`, because the clock can change meanwhile.
+ */
+export function setTodayIfCurrent(
+  store: AppStore,
+  now: ZonedTime,
+  dayKey: DayKey,
+  todayDraw: TodayDraw,
+): boolean {
+  const isCurrent = getDayKey(now) === dayKey;
+  if (isCurrent) {
+    store.setState({ todayKey: dayKey, todayDraw, isEvening: isEveningTime(now) });
+  }
+  return isCurrent;
+}

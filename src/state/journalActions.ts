@@ -1,10 +1,11 @@
-import { getDayKey, isEveningTime } from '../domain/dayKey';
+import { getDayKey } from '../domain/dayKey';
 import { createDayRecord } from '../domain/dayRecord';
 import { drawCard } from '../domain/draw';
 import { drawSpread } from '../domain/spread';
 import type { DayLog, DayRecord } from '../types/journal';
 import type { Stored } from '../types/storage';
 import type { DayKey } from '../types/time';
+import { setTodayIfCurrent } from './appStore';
 import { cacheDay, cacheSpread, clearJournalCache } from './journalCache';
 import type { Runtime } from './runtime';
 
@@ -20,7 +21,7 @@ export async function drawDailyCard(runtime: Runtime): Promise<Stored<DayRecord>
     createDayRecord(dayKey, card, now.timestamp),
   );
   // The day boundary may have passed since the last refreshToday.
-  store.setState({ todayKey: dayKey, todayDraw: stored, isEvening: isEveningTime(now) });
+  setTodayIfCurrent(store, services.clock.getNow(), dayKey, stored);
   cacheDay(runtime, dayKey, stored);
   return stored;
 }

@@ -1,7 +1,7 @@
 import { getDayKey, isEveningTime } from '../domain/dayKey';
 import type { ReminderPress } from '../types/reminder';
 import type { DayKey } from '../types/time';
-import type { TodayDraw } from './appStore';
+import { setTodayIfCurrent, type TodayDraw } from './appStore';
 import { PERMISSIONS_QUERY_KEY } from './queryClient';
 import type { Runtime } from './runtime';
 import { loadSettings } from './settingsActions';
@@ -20,20 +20,18 @@ export async function refreshToday(runtime: Runtime): Promise<void> {
   const { services, store } = runtime;
   const now = services.clock.getNow();
   const todayKey = getDayKey(now);
-  const isEvening = isEveningTime(now);
   const state = store.getState();
   const isLoaded = state.todayDraw.status !== 'loading' && state.todayDraw.status !== 'failed';
   if (state.todayKey === todayKey && isLoaded) {
-    store.setState({ isEvening });
+    store.setState({ isEvening: isEveningTime(now) });
     return;
   }
 
   const todayDraw = await readDraw(runtime, todayKey);
-  if (getDayKey(services.clock.getNow()) !== todayKey) {
+  if (!setTodayIfCurrent(store, services.clock.getNow(), todayKey, todayDraw)) {
     // The day changed during the read.
-    return refreshToday(runtime);
+    await refreshToday(runtime);
   }
-  store.setState({ todayKey, todayDraw, isEvening });
 }
 
 /** Reads the two values that the first screen needs. Never rejects. */
