@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import pTimeout from 'p-timeout';
+import pTimeout, { TimeoutError } from 'p-timeout';
 import { listSeriesDayKeys, REMINDER_BODIES, REMINDER_IDS } from '../domain/reminders';
 import type { Services } from '../services/Services';
 import type { ReminderId } from '../types/reminder';
@@ -31,23 +31,34 @@ async function syncReminder(services: Services, settings: Settings, id: Reminder
  */
 export function createReminderSync(services: Services, store: AppStore): () => Promise<void> {
   const enqueue = pLimit(1);
+  let requestCount = 0;
 
-  async function syncAllReminders(): Promise<void> {
+  async function syncWithTimeout(id: ReminderId): Promise<void> {
     const { settings } = store.getState();
     // Also false until the settings have been read, so a failed read leaves reminders unchanged.
     if (!settings.onboarded) {
       return;
     }
-    for (const id of REMINDER_IDS) {
-      try {
-        await pTimeout(syncReminder(services, settings, id), {
-          milliseconds: REMINDER_SYNC_TIMEOUT_MS,
-        });
-      } catch (error) {
-        services.logger.logError(`Failed to sync the ${id} reminder`, error);
+    const initialRequestCount = requestCount;
+    const repeatIfStale = (): void => {
+      if (requestCount !== initialRequestCount) {
+        enqueue(syncWithTimeout, id);
+      }
+    };
+    const attempt = syncReminder(services, settings, id);
+    try {
+      await pTimeout(attempt, { milliseconds: REMINDER_SYNC_TIMEOUT_MS });
+    } catch (error) {
+      services.logger.logError(`Failed to sync the ${id} reminder`, error);
+      if (error instanceof TimeoutError) {
+        // The attempt is still running, so it can overwrite the result of a later request.
+        attempt.then(repeatIfStale, repeatIfStale);
       }
     }
   }
 
-  return () => enqueue(syncAllReminders);
+  return async () => {
+    requestCount += 1;
+    await Promise.all(REMINDER_IDS.map(id => enqueue(syncWithTimeout, id)));
+  };
 }
