@@ -43,6 +43,7 @@ export function replaceHistoryDay(
 
   const unreadableDayKeys = history.unreadableDayKeys
     .filter(key => key !== dayKey)
-    .concat(stored.status === 'unreadable' ? [dayKey] : []);
+    .concat(stored.status === 'unreadable' ? [dayKey] : [])
+    .sort();
   return createHistory({ days, unreadableDayKeys });
 }

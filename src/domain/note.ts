@@ -3,7 +3,8 @@ import { collectGraphemes, countGraphemes } from 'unicode-segmenter/grapheme';
 /** In graphemes, so an emoji counts as one. */
 export const MAX_NOTE_LENGTH = 60;
 
-const LINE_BREAK_PATTERN = /\s*[\n\v\f\r\u0085\u2028\u2029]\s*/g;
+// \s matches every line break except U+0085.
+const LINE_BREAK_PATTERN = /\s*[\n\v\f\r\u0085\u2028\u2029][\s\u0085]*/g;
 
 export function getNoteLength(text: string): number {
   return countGraphemes(text);
