@@ -51,7 +51,11 @@ export class FakeNotifier implements Notifier {
   ): Promise<void> {
     await this.scheduleCalls.applyMode();
     if (this.permission === 'granted') {
-      this.scheduled.set(id, { time, body, skippedDayKeys });
+      this.scheduled.set(id, {
+        time,
+        body,
+        skippedDayKeys: id === 'evening' ? skippedDayKeys : [],
+      });
     }
   }
 

@@ -32,7 +32,7 @@ export function ReminderControls({ notifier }: ReminderControlsProps): ReactElem
       )}
       {delivery !== null && delivery !== 'skipped' && (
         <Notice
-          icon="bell-ring-outline"
+          icon="cards-outline"
           iconColor="accent"
           message={delivery.body}
           action={{ label: 'Press the reminder', onPress: () => pressReminder(delivery) }}

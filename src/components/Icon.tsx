@@ -1,5 +1,6 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { createIconSet } from '@react-native-vector-icons/common';
 import type { ReactElement } from 'react';
+import iconGlyphs from '../../assets/iconGlyphs.json';
 import type { ColorToken } from '../theme/colors';
 import { useTheme } from '../theme/useTheme';
 import type { IconName } from '../types/icon';
@@ -9,6 +10,12 @@ interface IconProps {
   size?: number;
   color?: ColorToken;
 }
+
+// The font package's own component would add the names of all its glyphs, about 180 kB of bytecode.
+const MaterialDesignIcons = createIconSet(iconGlyphs, {
+  postScriptName: 'MaterialDesignIcons',
+  fontFileName: 'MaterialDesignIcons.ttf',
+});
 
 /** Decorative: the text or the control around it carries the accessible name. */
 export function Icon({ name, size = 24, color = 'accent' }: IconProps): ReactElement {

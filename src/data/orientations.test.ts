@@ -1,4 +1,4 @@
-import glyphMap from '@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json';
+import glyphMap from '../../assets/iconGlyphs.json';
 import { CARDS, getOrientation, ORIENTATIONS } from './deck';
 
 const SAMPLE_RECORD = {

@@ -1,1 +1,3 @@
-export type { MaterialDesignIconsIconName as IconName } from '@react-native-vector-icons/material-design-icons/static';
+import type iconGlyphs from '../../assets/iconGlyphs.json';
+
+export type IconName = keyof typeof iconGlyphs;
