@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getCard } from '../data/deck';
 import { formatOrientation } from '../domain/labels';
+import { useIsCompactWindow } from '../theme/windowSize';
 import type { OrientationDef } from '../types/deck';
 import { OnLuckyColor } from './OnLuckyColor';
 import { Text } from './Text';
@@ -14,11 +15,12 @@ interface CardCaptionProps {
 
 /** The name and orientation below a card that is shown on its lucky colour. */
 export function CardCaption({ orientation, positionLabel }: CardCaptionProps): ReactElement {
+  const isCompact = useIsCompactWindow();
   const orientationLabel = formatOrientation(orientation.reversed);
   return (
     <OnLuckyColor hex={orientation.luckyColorHex}>
       <View style={styles.caption}>
-        <Text role="heading" variant="title" align="center">
+        <Text role="heading" variant={isCompact ? 'subtitle' : 'title'} align="center">
           {getCard(orientation.cardId).name}
         </Text>
         <Text variant="overline" align="center">

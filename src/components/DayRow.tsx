@@ -3,6 +3,7 @@ import { formatShortDate } from '../domain/dateFormat';
 import { formatOrientation, formatRating } from '../domain/labels';
 import type { DayRecord } from '../types/journal';
 import type { DayKey } from '../types/time';
+import { preventLineBreaks } from './lineBreaks';
 import { LinkRow } from './ListRow';
 import { RatingIcon } from './RatingIcon';
 import { Text } from './Text';
@@ -14,11 +15,12 @@ interface DayRowProps {
 
 /** One day in the history of a card. */
 export function DayRow({ day, onPress }: DayRowProps): ReactElement {
-  const summary = [
+  const summaryParts = [
     formatShortDate(day.dayKey),
     formatOrientation(day.reversed),
     formatRating(day.rating),
-  ].join(' · ');
+  ];
+  const summary = summaryParts.join(' · ');
   return (
     <LinkRow
       accessibleName={day.note === null ? summary : `${summary}. ${day.note}`}
@@ -26,7 +28,7 @@ export function DayRow({ day, onPress }: DayRowProps): ReactElement {
       onPress={() => onPress(day.dayKey)}
     >
       <Text variant="caption" color="textMuted">
-        {summary}
+        {summaryParts.map(preventLineBreaks).join(' · ')}
       </Text>
       {day.note !== null && <Text>{day.note}</Text>}
     </LinkRow>

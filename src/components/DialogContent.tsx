@@ -34,10 +34,8 @@ export function DialogContent({
   const insets = useSafeAreaInsets();
   return (
     <FormScrollView
-      contentContainerStyle={[
-        styles.container,
-        { paddingTop: insets.top + GAP, paddingBottom: insets.bottom + GAP },
-      ]}
+      style={{ marginTop: insets.top }}
+      contentContainerStyle={[styles.container, { paddingBottom: insets.bottom + GAP }]}
     >
       <Panel style={styles.dialog} onAccessibilityEscape={onCancel}>
         <View style={styles.text}>
@@ -69,7 +67,13 @@ export function DialogContent({
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: 20 },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 20,
+    paddingTop: GAP,
+  },
   dialog: { width: '100%', maxWidth: 400, padding: 22, gap: 16, borderRadius: CARD_PANEL_RADIUS },
   text: { gap: 8 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },

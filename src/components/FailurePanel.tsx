@@ -12,12 +12,14 @@ interface FailurePanelProps {
   children: ReactNode;
 }
 
+const ILLUSTRATION_SIZE = 124;
+
 export function FailurePanel({ title, message, children }: FailurePanelProps): ReactElement {
   const colors = useTheme();
   const illustration = (
     <View style={[layout.center, styles.illustration]}>
-      <Halo size={132} color={colors.outline} />
-      <Icon name="book-alert-outline" size={44} color="text" />
+      <Halo size={ILLUSTRATION_SIZE} color={colors.halo} />
+      <Icon name="book-alert-outline" size={40} />
     </View>
   );
   return (
@@ -28,5 +30,5 @@ export function FailurePanel({ title, message, children }: FailurePanelProps): R
 }
 
 const styles = StyleSheet.create({
-  illustration: { width: 132, height: 132 },
+  illustration: { width: ILLUSTRATION_SIZE, height: ILLUSTRATION_SIZE },
 });

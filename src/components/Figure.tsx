@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsCompactWindow } from '../theme/windowSize';
 import { Text } from './Text';
 
 interface FigureProps {
@@ -10,6 +11,7 @@ interface FigureProps {
 }
 
 export function Figure({ label, value }: FigureProps): ReactElement {
+  const isCompact = useIsCompactWindow();
   return (
     <View
       accessible
@@ -17,7 +19,7 @@ export function Figure({ label, value }: FigureProps): ReactElement {
       aria-label={`${label.replace('\n', ' ')}: ${value ?? 'none yet'}`}
       style={styles.figure}
     >
-      <Text variant="title" align="center">
+      <Text variant={isCompact ? 'subtitle' : 'title'} align="center">
         {value ?? '—'}
       </Text>
       <Text variant="caption" color="textMuted" align="center">

@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, type LayoutChangeEvent, type ScrollViewProps } from 'react-native';
 
-type FormScrollViewProps = Pick<ScrollViewProps, 'children' | 'contentContainerStyle'>;
+type FormScrollViewProps = Pick<ScrollViewProps, 'children' | 'style' | 'contentContainerStyle'>;
 
 /** Scrolls to its end, where the text field is, when the keyboard reduces its height. */
 export function FormScrollView(props: FormScrollViewProps): ReactElement {

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { layout, PANEL_PADDING } from '../theme/layout';
+import { useHasLargeText } from '../theme/windowSize';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -16,7 +17,20 @@ interface LinkRowProps extends Omit<ListRowProps, 'trailing'> {
   onPress: () => void;
 }
 
+/** With large text, the content moves below `leading` and `trailing` to get the full width. */
 export function ListRow({ leading, trailing, children, style }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  if (hasLargeText && leading) {
+    return (
+      <View style={[styles.row, styles.stackedRow, style]}>
+        <View style={layout.wrappingRow}>
+          {leading}
+          {trailing}
+        </View>
+        <View>{children}</View>
+      </View>
+    );
+  }
   return (
     <View style={[layout.row, styles.row, style]}>
       {leading}
@@ -46,6 +60,7 @@ export function LinkRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: 50, paddingHorizontal: PANEL_PADDING, paddingVertical: 11 },
+  stackedRow: { gap: 6 },
   linkRow: { paddingRight: 12 },
   content: { flex: 1, gap: 1 },
 });

@@ -19,7 +19,7 @@ export function LoadStatus({ hasFailed, onRetry }: LoadStatusProps): ReactElemen
     return (
       <FailurePanel
         title="Couldn't open your journal"
-        message="Nothing has been changed or removed. Your records are still on this phone."
+        message="Nothing has been changed or removed."
       >
         <Button label="Try again" onPress={onRetry} />
       </FailurePanel>

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatColorLabel } from '../domain/labels';
-import { layout } from '../theme/layout';
+import { layout, PANEL_PADDING } from '../theme/layout';
 import { useTheme } from '../theme/useTheme';
+import { useHasLargeText } from '../theme/windowSize';
 import type { DrawnCard, OrientationDef } from '../types/deck';
 import { Icon } from './Icon';
 import { LuckyItemBadge } from './LuckyItemBadge';
@@ -27,6 +28,9 @@ function describePair(orientation: OrientationDef): string {
 /** Shows the colour and the item side by side, or stacked when their text does not fit. */
 export function LuckyPair({ orientation, onPress }: LuckyPairProps): ReactElement {
   const colors = useTheme();
+  const hasLargeText = useHasLargeText();
+  const leadingStyle = hasLargeText ? styles.leadingAboveText : styles.leading;
+  const columnStyle = hasLargeText ? styles.fullWidthColumn : styles.column;
   // Selects only absolutely positioned decoration, so measuring never moves the layout.
   const [isStacked, setIsStacked] = useState(false);
   return (
@@ -34,10 +38,10 @@ export function LuckyPair({ orientation, onPress }: LuckyPairProps): ReactElemen
       aria-label={describePair(orientation)}
       accessibilityHint="Shows why these belong to the card"
       onPress={() => onPress(orientation)}
-      style={[styles.pair, { borderColor: colors.border }]}
+      style={[styles.pair, !hasLargeText && styles.indentedPair, { borderColor: colors.border }]}
     >
-      <View style={styles.column}>
-        <View style={styles.leading}>
+      <View style={columnStyle}>
+        <View style={leadingStyle}>
           <Swatch orientation={orientation} size={SWATCH_SIZE} />
         </View>
         <Text variant="overline" color="textMuted">
@@ -49,11 +53,11 @@ export function LuckyPair({ orientation, onPress }: LuckyPairProps): ReactElemen
         </Text>
       </View>
       <View
-        style={styles.column}
+        style={columnStyle}
         onLayout={({ nativeEvent }) => setIsStacked(nativeEvent.layout.y > SWATCH_SIZE)}
       >
-        {isStacked ? (
-          <View style={styles.leading}>
+        {isStacked || hasLargeText ? (
+          <View style={leadingStyle}>
             <LuckyItemBadge orientation={orientation} size={SWATCH_SIZE} />
           </View>
         ) : (
@@ -81,10 +85,13 @@ const styles = StyleSheet.create({
     columnGap: COLUMN_GAP,
     rowGap: 12,
     paddingVertical: 12,
-    paddingLeft: 16 + SWATCH_COLUMN_WIDTH,
+    paddingLeft: PANEL_PADDING,
     paddingRight: 12,
     borderTopWidth: 1,
   },
+  indentedPair: { paddingLeft: PANEL_PADDING + SWATCH_COLUMN_WIDTH },
+  fullWidthColumn: { width: '100%' },
+  leadingAboveText: { alignSelf: 'flex-start', paddingVertical: 6 },
   column: { flexGrow: 1, maxWidth: '100%' },
   leading: {
     position: 'absolute',

@@ -16,7 +16,7 @@ export function StackScreen({ title, onBack, children }: StackScreenProps): Reac
     <View style={layout.fill} onAccessibilityEscape={onBack}>
       <View style={styles.header}>
         <IconButton icon="chevron-left" size={30} label="Back" onPress={onBack} />
-        <Text role="heading" variant="heading" align="center" style={layout.fill}>
+        <Text role="heading" variant="navigationTitle" align="center" style={layout.fill}>
           {title}
         </Text>
       </View>

@@ -16,8 +16,9 @@ import { LaunchScreen } from '../screens/launch/LaunchScreen';
 import { LogDayScreen } from '../screens/logDay/LogDayScreen';
 import { RemindersScreen } from '../screens/onboarding/RemindersScreen';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
+import { BRAND_COLORS } from '../theme/colors';
 import { BUTTON_HEIGHT, GAP } from '../theme/layout';
-import { useTheme } from '../theme/useTheme';
+import { ThemeContext, useTheme } from '../theme/useTheme';
 import type { RootStackParamList } from '../types/navigation';
 import { MainNavigator } from './MainNavigator';
 import { useReminderPressNavigation } from './useReminderPressNavigation';
@@ -25,7 +26,7 @@ import { useReminderPressNavigation } from './useReminderPressNavigation';
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 /** Clears both the tab bar and the button at the bottom of Onboarding. */
-const TOAST_OFFSET = BUTTON_HEIGHT + 2 * GAP;
+const TOAST_OFFSET = BUTTON_HEIGHT + GAP + 6;
 
 function useNavigationTheme(): Theme {
   const dark = useColorScheme() === 'dark';
@@ -46,6 +47,7 @@ export function RootNavigator(): ReactElement {
   const settingsStatus = useSettingsStatus();
   const isOnboarded = useIsOnboarded();
   const insets = useSafeAreaInsets();
+  const colors = useTheme();
   const theme = useNavigationTheme();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
@@ -80,7 +82,9 @@ export function RootNavigator(): ReactElement {
           )}
         </Stack.Navigator>
       </NavigationContainer>
-      <ToastHost bottomOffset={insets.bottom + TOAST_OFFSET} />
+      <ThemeContext value={isOnboarded ? colors : BRAND_COLORS}>
+        <ToastHost bottomOffset={insets.bottom + TOAST_OFFSET} />
+      </ThemeContext>
     </>
   );
 }

@@ -15,6 +15,7 @@ export interface ThemeColors {
   ratingNegative: string;
   danger: string;
   swatchOutline: string;
+  halo: string;
   scrim: string;
 }
 
@@ -36,6 +37,7 @@ export const LIGHT_COLORS: ThemeColors = {
   ratingNegative: '#A04E28',
   danger: '#B3362B',
   swatchOutline: 'rgba(33, 27, 51, 0.16)',
+  halo: '#DDBE78',
   scrim: 'rgba(18, 16, 29, 0.55)',
 };
 
@@ -55,6 +57,7 @@ export const DARK_COLORS: ThemeColors = {
   ratingNegative: '#EDA27C',
   danger: '#FF8F85',
   swatchOutline: 'rgba(243, 237, 224, 0.2)',
+  halo: 'rgba(139, 122, 226, 0.42)',
   scrim: 'rgba(8, 6, 16, 0.72)',
 };
 
@@ -66,8 +69,6 @@ export const BRAND_COLORS: ThemeColors = {
   surfaceMuted: '#322969',
   border: '#362D6E',
 };
-
-export const BRAND_HALO_COLOR = 'rgba(139, 122, 226, 0.42)';
 
 /** The margin of the card scans, shown while an image decodes. */
 export const CARD_PAPER_COLOR = '#FFFFFF';

@@ -16,6 +16,7 @@ export const typography = StyleSheet.create({
   display: { fontFamily: FONT_FAMILIES.serifSemiBold, fontSize: 36, lineHeight: 42 },
   title: { fontFamily: FONT_FAMILIES.serifSemiBold, fontSize: 26, lineHeight: 32 },
   subtitle: { fontFamily: FONT_FAMILIES.serifSemiBold, fontSize: 21, lineHeight: 27 },
+  navigationTitle: { fontFamily: FONT_FAMILIES.serifSemiBold, fontSize: 18, lineHeight: 22 },
   heading: { fontFamily: FONT_FAMILIES.serifSemiBold, fontSize: 17, lineHeight: 22 },
   bodySerif: { fontFamily: FONT_FAMILIES.serif, fontSize: 19, lineHeight: 26 },
   bodySerifSmall: { fontFamily: FONT_FAMILIES.serif, fontSize: 16, lineHeight: 22 },
@@ -43,6 +44,8 @@ export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.2,
   title: 1.4,
   subtitle: 1.6,
+  navigationTitle: 1.3,
+  bodySerif: 1.8,
 };
 
 export const DEFAULT_MAX_FONT_SCALE = 2;

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 const COMPACT_WINDOW_WIDTH = 360;
-const MIN_TEXT_WIDTH_FOR_COLUMNS = 270;
+const MIN_TEXT_WIDTH_FOR_COLUMNS = 240;
 
 export function useIsCompactWindow(): boolean {
   return useWindowDimensions().width < COMPACT_WINDOW_WIDTH;

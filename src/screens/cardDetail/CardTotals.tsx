@@ -37,7 +37,7 @@ export function CardTotals({ card }: CardTotalsProps): ReactElement {
           />
         ))}
       </View>
-      <View style={layout.wrappingRow}>
+      <View style={[layout.wrappingRow, styles.legend]}>
         {ratingCounts.map(({ rating, count }) => (
           <View
             key={rating}
@@ -46,7 +46,7 @@ export function CardTotals({ card }: CardTotalsProps): ReactElement {
             aria-label={`${RATING_LABELS[rating]}: ${count}`}
             style={styles.legendItem}
           >
-            <RatingIcon rating={rating} size={16} />
+            <RatingIcon rating={rating} size={14} />
             <Text variant="caption">{RATING_LABELS[rating]}</Text>
             <Text variant="captionStrong">{count}</Text>
           </View>
@@ -58,5 +58,6 @@ export function CardTotals({ card }: CardTotalsProps): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: 2, height: 8, borderRadius: 4, overflow: 'hidden' },
-  legendItem: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  legend: { columnGap: 4 },
+  legendItem: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });

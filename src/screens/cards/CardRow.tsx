@@ -9,6 +9,8 @@ import { formatShortDate, getRelativeDayName } from '../../domain/dateFormat';
 import { RATINGS } from '../../domain/dayRecord';
 import { formatCount, pluralizeNoun, RATING_LABELS } from '../../domain/labels';
 import { getRatingCount } from '../../domain/statistics';
+import { layout } from '../../theme/layout';
+import { useHasLargeText, useIsCompactWindow } from '../../theme/windowSize';
 import type { CardStatistics } from '../../types/statistics';
 import type { DayKey } from '../../types/time';
 import { CardSilhouette } from './CardSilhouette';
@@ -32,6 +34,8 @@ function describeRatings(card: CardStatistics): string[] {
 }
 
 function CardRowContent({ card, todayKey, onPress }: CardRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  const isCompact = useIsCompactWindow();
   const { cardId, count } = card;
   const { name } = getCard(cardId);
   const isMet = count > 0;
@@ -53,10 +57,10 @@ function CardRowContent({ card, todayKey, onPress }: CardRowProps): ReactElement
         )
       }
       onPress={() => onPress(cardId)}
-      style={styles.row}
+      style={[styles.row, isCompact && styles.compactRow]}
     >
-      <View style={styles.columns}>
-        <View style={styles.details}>
+      <View style={!hasLargeText && styles.columns}>
+        <View style={[styles.details, !hasLargeText && layout.fill]}>
           <Text variant="heading" color={textColor}>
             {name}
           </Text>
@@ -76,7 +80,7 @@ function CardRowContent({ card, todayKey, onPress }: CardRowProps): ReactElement
             {lastDraw}
           </Text>
         </View>
-        <View style={styles.count}>
+        <View style={hasLargeText ? styles.inlineCount : styles.count}>
           <Text variant="subtitle" color={textColor}>
             {count}
           </Text>
@@ -93,9 +97,11 @@ export const CardRow = memo(CardRowContent);
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 8 },
+  compactRow: { gap: 8, paddingLeft: 12, paddingRight: 6 },
   columns: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  details: { flex: 1, gap: 2 },
+  details: { gap: 2 },
   ratings: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
   rating: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  inlineCount: { flexDirection: 'row', alignItems: 'baseline', gap: 8 },
   count: { minWidth: 34, alignItems: 'center', marginRight: -6 },
 });

@@ -4,12 +4,13 @@ import { LoadStatus } from '../../components/LoadStatus';
 import { Notice } from '../../components/Notice';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StackScreen } from '../../components/StackScreen';
-import { formatLongDate } from '../../domain/dateFormat';
+import { formatLongDate, formatShortDate, formatWeekday } from '../../domain/dateFormat';
 import { getStoredValue } from '../../domain/stored';
 import { useRetryFailedReads } from '../../hooks/useAppLifecycle';
 import { useDay } from '../../hooks/useDay';
 import { useScreenLinks } from '../../hooks/useScreenLinks';
 import { useSpread } from '../../hooks/useSpread';
+import { useIsCompactWindow } from '../../theme/windowSize';
 import type { MainScreenProps } from '../../types/navigation';
 import { DayCardPanel } from './DayCardPanel';
 import { DeleteDayButton } from './DeleteDayButton';
@@ -17,6 +18,9 @@ import { SpreadSummary } from './SpreadSummary';
 
 export function DayDetailScreen({ navigation, route }: MainScreenProps<'DayDetail'>): ReactElement {
   const { dayKey } = route.params;
+  const title = useIsCompactWindow()
+    ? `${formatWeekday(dayKey)} ${formatShortDate(dayKey)}`
+    : formatLongDate(dayKey);
   const dayQuery = useDay(dayKey);
   const spreadQuery = useSpread(dayKey);
   const retryFailedReads = useRetryFailedReads();
@@ -34,7 +38,7 @@ export function DayDetailScreen({ navigation, route }: MainScreenProps<'DayDetai
   }, [isDeleted, navigation]);
 
   return (
-    <StackScreen title={formatLongDate(dayKey)} onBack={navigation.goBack}>
+    <StackScreen title={title} onBack={navigation.goBack}>
       <ScrollContent>
         {day && spread ? (
           <>

@@ -55,21 +55,11 @@ export function LogDayForm({ day }: LogDayFormProps): ReactElement {
       </Text>
     </>
   );
-  const footer = (
-    <>
-      {isRatingMissing && (
-        <Text variant="captionStrong" color="danger" align="center">
-          {RATING_REQUIRED_MESSAGE}
-        </Text>
-      )}
-      <Button label="Save" isBusy={saveDayLog.isPending} onPress={handleSave} />
-    </>
-  );
   return (
     <>
       <ModalLayout
         header={header}
-        footer={footer}
+        footer={<Button label="Save" isBusy={saveDayLog.isPending} onPress={handleSave} />}
         isCovered={guard.isConfirming}
         onCancel={guard.closeScreen}
       >
@@ -77,6 +67,11 @@ export function LogDayForm({ day }: LogDayFormProps): ReactElement {
           {`How was ${getRelativeDayName(day.dayKey, todayKey) ?? formatDayAndMonth(day.dayKey)}?`}
         </Text>
         <RatingPicker selectedRating={rating} onSelect={handleSelectRating} />
+        {isRatingMissing && (
+          <Text variant="captionStrong" color="danger" align="center">
+            {RATING_REQUIRED_MESSAGE}
+          </Text>
+        )}
         <NoteField note={note} onChange={setNote} />
       </ModalLayout>
       {guard.isConfirming && (

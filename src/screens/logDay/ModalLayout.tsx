@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { FormScrollView } from '../../components/FormScrollView';
 import { ToastHost } from '../../components/toast';
 import { GAP, layout, SCREEN_PADDING } from '../../theme/layout';
+import { useHasLargeText } from '../../theme/windowSize';
 
 interface ModalLayoutProps {
   header?: ReactNode;
@@ -24,6 +25,7 @@ export function ModalLayout({
   children,
 }: ModalLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   // An iOS sheet starts below the top of the window, and KeyboardAvoidingView does not measure that.
   const distanceFromWindowTop = Math.max(
     useWindowDimensions().height - useSafeAreaFrame().height,
@@ -37,12 +39,16 @@ export function ModalLayout({
       keyboardVerticalOffset={distanceFromWindowTop - insets.bottom}
       style={layout.fill}
     >
-      <View style={[styles.header, { marginTop: insets.top }]}>
-        <View style={[layout.row, layout.fill]}>{header}</View>
-        <Button label="Cancel" variant="text" isCompact onPress={onCancel} />
-      </View>
       <View style={layout.fill}>
-        <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
+        <FormScrollView style={{ marginTop: insets.top }} contentContainerStyle={layout.grow}>
+          <View style={styles.header}>
+            <View style={[layout.row, hasLargeText ? styles.fullWidth : layout.fill]}>
+              {header}
+            </View>
+            <Button label="Cancel" variant="text" isCompact onPress={onCancel} />
+          </View>
+          <View style={styles.content}>{children}</View>
+        </FormScrollView>
         <ToastHost bottomOffset={4} />
       </View>
       <View style={[styles.footer, { paddingBottom: insets.bottom + GAP }]}>{footer}</View>
@@ -51,12 +57,15 @@ export function ModalLayout({
 }
 
 const styles = StyleSheet.create({
+  fullWidth: { width: '100%', paddingRight: SCREEN_PADDING },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     paddingLeft: SCREEN_PADDING,
     paddingVertical: 8,
   },
   content: { flexGrow: 1, gap: 16, paddingHorizontal: SCREEN_PADDING, paddingVertical: 4 },
-  footer: { gap: 8, paddingHorizontal: SCREEN_PADDING, paddingTop: 8 },
+  footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 8 },
 });

@@ -8,7 +8,7 @@ import { RATING_LABELS } from '../../domain/labels';
 import { layout, PANEL_RADIUS } from '../../theme/layout';
 import { RATING_COLOR_TOKENS } from '../../theme/symbols';
 import { useTheme } from '../../theme/useTheme';
-import { useIsCompactWindow } from '../../theme/windowSize';
+import { useHasLargeText, useIsCompactWindow } from '../../theme/windowSize';
 import type { Rating } from '../../types/journal';
 
 interface RatingPickerProps {
@@ -18,6 +18,7 @@ interface RatingPickerProps {
 
 export function RatingPicker({ selectedRating, onSelect }: RatingPickerProps): ReactElement {
   const colors = useTheme();
+  const hasLargeText = useHasLargeText();
   const isCompact = useIsCompactWindow();
   return (
     <View role="radiogroup" aria-label="Rating" style={styles.picker}>
@@ -35,6 +36,7 @@ export function RatingPicker({ selectedRating, onSelect }: RatingPickerProps): R
               layout.center,
               styles.option,
               isCompact && styles.compactOption,
+              hasLargeText && styles.fullWidthOption,
               {
                 backgroundColor: isSelected ? ratingColor : colors.surface,
                 borderColor: isSelected ? ratingColor : colors.border,
@@ -66,6 +68,14 @@ const styles = StyleSheet.create({
     paddingVertical: 24,
     borderWidth: 1,
     borderRadius: PANEL_RADIUS,
+  },
+  fullWidthOption: {
+    width: '100%',
+    flexDirection: 'row',
+    justifyContent: 'flex-start',
+    gap: 14,
+    paddingHorizontal: 16,
+    paddingVertical: 10,
   },
   compactOption: { gap: 8, paddingVertical: 16 },
 });

@@ -11,7 +11,8 @@ import { formatOrientation } from '../../domain/labels';
 import { useCopyHex } from '../../hooks/useCopyHex';
 import { layout, PANEL_PADDING } from '../../theme/layout';
 import { formatRgb } from '../../theme/luckyColor';
-import { useIsCompactWindow } from '../../theme/windowSize';
+import { useTheme } from '../../theme/useTheme';
+import { useHasLargeText, useIsCompactWindow } from '../../theme/windowSize';
 import type { OrientationDef } from '../../types/deck';
 
 interface ColorPanelProps {
@@ -20,19 +21,21 @@ interface ColorPanelProps {
 
 export function ColorPanel({ orientation }: ColorPanelProps): ReactElement {
   const isCompact = useIsCompactWindow();
+  const hasLargeText = useHasLargeText();
+  const colors = useTheme();
   const copyHex = useCopyHex();
   const hex = orientation.luckyColorHex;
   return (
     <Panel variant="card">
       <OnLuckyColor hex={hex}>
-        <View style={[styles.swatch, { backgroundColor: hex }]}>
+        <View style={[styles.swatch, { backgroundColor: hex, borderColor: colors.border }]}>
           <View style={styles.cardRow}>
             <Text variant="overline" style={layout.fill}>
               {`${getCard(orientation.cardId).name} · ${formatOrientation(orientation.reversed)}`}
             </Text>
             <CardImage card={orientation} width={isCompact ? 64 : 84} hasShadow />
           </View>
-          <Text role="heading" variant="display">
+          <Text role="heading" variant={hasLargeText ? 'title' : 'display'}>
             {orientation.luckyColorName}
           </Text>
           <Text>{orientation.luckyColorDescription}</Text>
@@ -60,7 +63,7 @@ export function ColorPanel({ orientation }: ColorPanelProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  swatch: { gap: 2, padding: 20 },
+  swatch: { gap: 2, padding: 20, borderBottomWidth: 1 },
   cardRow: { flexDirection: 'row', gap: 12, marginBottom: 10 },
   section: { paddingHorizontal: PANEL_PADDING, paddingVertical: 12 },
 });

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { ListRow } from '../../components/ListRow';
 import { LuckyItemBadge } from '../../components/LuckyItemBadge';
 import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
-import { layout } from '../../theme/layout';
 import type { OrientationDef } from '../../types/deck';
 
 interface ItemPanelProps {
@@ -12,9 +12,8 @@ interface ItemPanelProps {
 
 export function ItemPanel({ orientation }: ItemPanelProps): ReactElement {
   return (
-    <Panel style={layout.row}>
-      <LuckyItemBadge orientation={orientation} size={64} />
-      <View style={layout.fill}>
+    <Panel variant="rows">
+      <ListRow leading={<LuckyItemBadge orientation={orientation} size={64} />} style={styles.row}>
         <Text variant="overline" color="textMuted">
           Lucky item
         </Text>
@@ -22,7 +21,11 @@ export function ItemPanel({ orientation }: ItemPanelProps): ReactElement {
           {orientation.luckyItem}
         </Text>
         <Text color="textMuted">{orientation.luckyItemNote}</Text>
-      </View>
+      </ListRow>
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { gap: 14, paddingVertical: 15 },
+});

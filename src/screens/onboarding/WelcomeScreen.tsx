@@ -6,7 +6,7 @@ import { StarField } from '../../components/artwork/StarField';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
-import { BRAND_HALO_COLOR } from '../../theme/colors';
+import { BRAND_COLORS } from '../../theme/colors';
 import { layout } from '../../theme/layout';
 import { useIsCompactWindow } from '../../theme/windowSize';
 import type { IconName } from '../../types/icon';
@@ -49,7 +49,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Onboarding'>): Re
     >
       <View style={[layout.center, { height: artworkHeight }]}>
         <StarField />
-        <Halo size={artworkHeight} color={BRAND_HALO_COLOR} />
+        <Halo size={artworkHeight} color={BRAND_COLORS.halo} />
         <CardFan
           cardWidth={Math.round(artworkHeight * 0.385)}
           sideCardIds={MOON_AND_SUN_CARD_IDS}

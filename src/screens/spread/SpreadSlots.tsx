@@ -12,7 +12,7 @@ import { getSpreadCard, SPREAD_POSITIONS } from '../../domain/spread';
 import { useRevealSpread } from '../../hooks/useSpread';
 import { CARD_PANEL_RADIUS, layout, PANEL_PADDING, SCREEN_PADDING } from '../../theme/layout';
 import { DAY_PERIOD_ICONS } from '../../theme/symbols';
-import { useIsCompactWindow } from '../../theme/windowSize';
+import { useHasLargeText, useIsCompactWindow } from '../../theme/windowSize';
 import type { SpreadRecord } from '../../types/journal';
 import type { DayKey } from '../../types/time';
 
@@ -29,12 +29,13 @@ const MAX_CARD_WIDTH = 140;
 
 export function SpreadSlots({ dayKey, spread, timeline }: SpreadSlotsProps): ReactElement {
   const isCompact = useIsCompactWindow();
+  const hasLargeText = useHasLargeText();
   const rowWidth = useWindowDimensions().width - 2 * (SCREEN_PADDING + PANEL_PADDING + SLOT_GAP);
   const cardWidth = Math.min(Math.floor(rowWidth / SPREAD_POSITIONS.length), MAX_CARD_WIDTH);
   const reveal = useRevealSpread(dayKey);
   return (
     <BrandView style={[layout.center, styles.panel, isCompact && styles.compactPanel]}>
-      <StarField />
+      {!isCompact && !hasLargeText && <StarField />}
       <View style={styles.introduction}>
         <Text role="heading" variant={isCompact ? 'subtitle' : 'title'} align="center">
           Your day in three parts

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     minHeight: 45,
     paddingVertical: 4,
-    borderRadius: 12,
+    borderRadius: 11,
   },
   swatch: { borderWidth: StyleSheet.hairlineWidth },
   mark: { height: 15 },
@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
     bottom: -1,
     left: -1,
     borderWidth: 2,
-    borderRadius: 15,
+    borderRadius: 14,
   },
 });

@@ -9,7 +9,7 @@ import { Halo, HALO_SCALE } from '../../components/artwork/Halo';
 import { FlipCard } from '../../components/reveal/FlipCard';
 import { RevealFade } from '../../components/reveal/RevealFade';
 import { getPhaseProgress, type RevealTimeline } from '../../components/reveal/timeline';
-import { BRAND_HALO_COLOR } from '../../theme/colors';
+import { BRAND_COLORS } from '../../theme/colors';
 import { getCardFrame, getCenteredSquare, getMainCardWidth, layout } from '../../theme/layout';
 import { getHaloColor } from '../../theme/luckyColor';
 import type { OrientationDef } from '../../types/deck';
@@ -54,7 +54,7 @@ export function CardStage({ orientation, timeline, isEvening }: CardStageProps):
     <Animated.View style={[layout.center, styles.stage, stageStyle]}>
       <Animated.View style={cardStyle}>
         {!timeline.isComplete && (
-          <Halo size={(frame.width * HALO_SCALE) / FACE_DOWN_SCALE} color={BRAND_HALO_COLOR} />
+          <Halo size={(frame.width * HALO_SCALE) / FACE_DOWN_SCALE} color={BRAND_COLORS.halo} />
         )}
         {orientation && (
           <>

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { preventLineBreaks } from '../../components/lineBreaks';
 import { Text } from '../../components/Text';
-import { formatLongDate } from '../../domain/dateFormat';
+import { formatDayAndMonth, formatWeekday } from '../../domain/dateFormat';
 import { layout } from '../../theme/layout';
 import { useHasLargeText, useIsCompactWindow } from '../../theme/windowSize';
 import type { DayKey } from '../../types/time';
@@ -22,7 +23,7 @@ export function TodayHeader({ todayKey, accessory }: TodayHeaderProps): ReactEle
         variant={isCompact ? 'heading' : 'subtitle'}
         style={!hasLargeText && layout.fill}
       >
-        {formatLongDate(todayKey, todayKey)}
+        {`${formatWeekday(todayKey)} ${preventLineBreaks(formatDayAndMonth(todayKey))}`}
       </Text>
       <View style={hasLargeText ? styles.stackedAccessory : styles.accessory}>{accessory}</View>
     </View>
