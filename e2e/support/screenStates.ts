@@ -46,10 +46,10 @@ export const SCREEN_STATES: Record<string, ScreenState> = {
   'today-history-failure': ['history-failure'],
   'today-write-failure': ['morning', failWrites, 'Draw'],
   'today-unreadable': ['unreadable-today'],
-  'log-day-empty': ['evening', 'Log today'],
+  'log-day-empty': ['evening', 'Log today', page => page.getByRole('textbox').waitFor()],
   'log-day-filled': ['evening', ...FILL_LOG],
   'log-day-rating-required': ['morning', 'Log yesterday', 'Save'],
-  'log-day-long-text': ['long-text', 'Edit'],
+  'log-day-long-text': ['long-text', 'Edit', 'Not great'],
   'log-day-write-failure': ['evening', ...FILL_LOG, failWrites, 'Save'],
   'log-day-discard': [
     'evening',
