@@ -51,7 +51,7 @@ it('shows the same card without Draw after a relaunch at 23:00', async () => {
   await relaunchApp(app);
 
   expect(getImage('The Star, upright')).toBeOnTheScreen();
-  expect(queryButton('Draw')).toBeNull();
+  expect(queryButton('Draw')).not.toBeOnTheScreen();
 });
 
 it('keeps the card at 03:59 and offers a new draw at 04:01', async () => {
@@ -60,10 +60,10 @@ it('keeps the card at 03:59 and offers a new draw at 04:01', async () => {
 
   await changeLocalTime(app, `${TOMORROW_KEY}T03:59`);
   expect(getImage('The Star, upright')).toBeOnTheScreen();
-  expect(queryButton('Draw')).toBeNull();
+  expect(queryButton('Draw')).not.toBeOnTheScreen();
 
   await changeLocalTime(app, `${TOMORROW_KEY}T04:01`);
-  expect(queryHeading('The Star')).toBeNull();
+  expect(queryHeading('The Star')).not.toBeOnTheScreen();
   expect(getButton('Draw')).toBeOnTheScreen();
 });
 
@@ -99,7 +99,7 @@ it('stops a note at 60 characters and shows it on Today with the rating', async 
   expect(getNoteField()).toHaveDisplayValue(expectedNote);
 
   await pressButton('Save');
-  expect(queryButton('Save')).toBeNull();
+  expect(queryButton('Save')).not.toBeOnTheScreen();
   expect(screen.getByLabelText('Ordinary')).toBeOnTheScreen();
   expect(screen.getByText(expectedNote)).toBeOnTheScreen();
 });

@@ -1,9 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 export type Name = string | RegExp;
-
-export const SAVE_FAILURE_MESSAGE = "Couldn't save — try again";
-export const READ_FAILURE_TITLE = "Couldn't open your journal";
 
 export function getButton(name: Name) {
   return screen.getByRole('button', { name });
@@ -55,4 +53,11 @@ export function listLabels(pattern: RegExp): string[] {
 /** Returns the names in the rendered rows of Cards, from the top. */
 export function listCardNames(): string[] {
   return listLabels(/, \d+ times?,/).map(label => label.slice(0, label.indexOf(',')));
+}
+
+/** Returns what the current test has announced to the screen reader. */
+export function listAnnouncements(): string[] {
+  return jest
+    .mocked(AccessibilityInfo.announceForAccessibility)
+    .mock.calls.map(([message]) => message);
 }

@@ -1,6 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { App } from '../../src/App';
 import {
   createTestEnvironment,
@@ -19,11 +18,11 @@ function resetIdleFrameCount(): void {
 }
 
 beforeEach(() => {
+  jest.clearAllMocks();
   jest.useFakeTimers();
   // The mock in react-native-worklets runs a frame every millisecond, which makes animations slow.
   globalThis.requestAnimationFrame = callback =>
     Number(setTimeout(() => callback(performance.now()), FRAME_DURATION_MS));
-  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
 });
 
 /** Runs promises and fake timers frame by frame until App stops rendering. */

@@ -1,10 +1,20 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AppState, DeviceEventEmitter, Modal, Platform, type AppStateStatus } from 'react-native';
+import {
+  AppState,
+  DeviceEventEmitter,
+  FlatList,
+  Modal,
+  Platform,
+  ScrollView,
+  type AppStateStatus,
+} from 'react-native';
+import type { ReminderPress } from '../../src/types/reminder';
 import { advanceTimers, applyEvent } from './renderApp';
 import type { TestEnvironment } from './testEnvironment';
 
 /** The time within which an open app must respond to a change of the clock. */
 const CLOCK_CHANGE_TIMEOUT_MS = 30_000;
+const LIST_RENDER_TIMEOUT_MS = 100;
 
 const appStateListeners = new Set<(status: AppStateStatus) => void>();
 
@@ -49,4 +59,20 @@ async function swipeSheetDown(): Promise<void> {
 /** Leaves a modal screen with the platform's gesture: a swipe down on iOS, back on Android. */
 export async function dismissModalScreen(): Promise<void> {
   await (Platform.OS === 'ios' ? swipeSheetDown() : pressAndroidBack());
+}
+
+export async function pressReminder(
+  { notifier }: TestEnvironment,
+  press: ReminderPress,
+): Promise<void> {
+  await applyEvent(() => notifier.emitPress(press));
+}
+
+/** Gives the topmost FlatList a size, without which it renders only its initial rows. */
+export async function layOutList(): Promise<void> {
+  const scrollView = screen.UNSAFE_getAllByType(FlatList).at(-1)!.findByType(ScrollView);
+  const layout = { x: 0, y: 0, width: 390, height: 844 };
+  fireEvent(scrollView, 'layout', { nativeEvent: { layout } });
+  fireEvent(scrollView, 'contentSizeChange', layout.width, layout.height);
+  await advanceTimers(LIST_RENDER_TIMEOUT_MS);
 }

@@ -97,3 +97,8 @@ export function readStoredSettings({ storage }: TestEnvironment): Settings | nul
 export function listJournalKeys({ storage }: TestEnvironment): string[] {
   return [...storage.journal.values.keys()].sort();
 }
+
+/** Returns the time of each scheduled reminder, by reminder ID. */
+export function getScheduledTimes({ notifier }: TestEnvironment): Record<string, string> {
+  return Object.fromEntries([...notifier.scheduled].map(([id, { time }]) => [id, time]));
+}

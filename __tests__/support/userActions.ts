@@ -14,6 +14,12 @@ export async function pressElement(element: HostElement): Promise<void> {
   await waitUntilIdle();
 }
 
+/** Sends both presses before any promise settles. */
+export async function doublePressElement(element: HostElement): Promise<void> {
+  fireEvent.press(element);
+  await pressElement(element);
+}
+
 export async function pressButton(name: Name): Promise<void> {
   await pressElement(getButton(name));
 }
