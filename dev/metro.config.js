@@ -2,11 +2,9 @@ const fs = require('node:fs');
 const path = require('node:path');
 const appConfig = require('../metro.config');
 
-const PORT = 8181;
 const PAGE_PATH = path.join(__dirname, 'index.html');
 
 function servePage(metroMiddleware) {
-  console.log(`Dawncard preview: http://localhost:${PORT} (the first load builds the bundle)`);
   return (request, response, next) => {
     if (request.url.split('?')[0] !== '/') {
       return metroMiddleware(request, response, next);
@@ -31,5 +29,5 @@ module.exports = {
         platform,
       ),
   },
-  server: { ...appConfig.server, port: PORT, enhanceMiddleware: servePage },
+  server: { ...appConfig.server, enhanceMiddleware: servePage },
 };
