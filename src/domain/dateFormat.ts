@@ -77,6 +77,12 @@ export function formatMonthAndYear(dayKey: DayKey): string {
   return `${month} ${year}`;
 }
 
+/** "Jan 2027" */
+export function formatShortMonthAndYear(dayKey: DayKey): string {
+  const { month, year } = getDateParts(dayKey);
+  return `${month.slice(0, 3)} ${year}`;
+}
+
 export function getRelativeDayName(dayKey: DayKey, todayKey: DayKey): 'today' | 'yesterday' | null {
   if (dayKey === todayKey) {
     return 'today';

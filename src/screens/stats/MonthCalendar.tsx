@@ -9,12 +9,12 @@ import {
   MONTHS_PER_YEAR,
   toMonthNumber,
 } from '../../domain/calendar';
-import { formatMonthAndYear } from '../../domain/dateFormat';
+import { formatMonthAndYear, formatShortMonthAndYear } from '../../domain/dateFormat';
 import { findDay } from '../../domain/history';
 import { useScreenLinks } from '../../hooks/useScreenLinks';
 import { useTodayKey } from '../../hooks/useToday';
 import { layout } from '../../theme/layout';
-import { useHasLargeText } from '../../theme/windowSize';
+import { useHasLargeText, useIsCompactWindow } from '../../theme/windowSize';
 import type { IconName } from '../../types/icon';
 import type { DayRecord } from '../../types/journal';
 import { CalendarCell } from './CalendarCell';
@@ -36,6 +36,7 @@ const PAGE_BUTTONS: readonly { label: string; icon: IconName; monthOffset: numbe
 export function MonthCalendar({ days }: MonthCalendarProps): ReactElement {
   const todayKey = useTodayKey();
   const hasLargeText = useHasLargeText();
+  const formatMonth = useIsCompactWindow() ? formatShortMonthAndYear : formatMonthAndYear;
   const { openDayDetail } = useScreenLinks();
   // Null follows the current month, also when that changes while the screen stays mounted.
   const [pastMonth, setPastMonth] = useState<number | null>(null);
@@ -53,7 +54,7 @@ export function MonthCalendar({ days }: MonthCalendarProps): ReactElement {
           variant="heading"
           style={hasLargeText ? styles.fullWidthTitle : layout.fill}
         >
-          {formatMonthAndYear(getFirstDayKey(shownMonth))}
+          {formatMonth(getFirstDayKey(shownMonth))}
         </Text>
         <View style={styles.row}>
           {PAGE_BUTTONS.map(({ label, icon, monthOffset }) => {
