@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 import { KeyboardAvoidingView, Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, layout } from '../theme/layout';
@@ -10,6 +11,11 @@ import { ToastHost } from './toast';
 export function Dialog(props: DialogProps): ReactElement {
   const colors = useTheme();
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+
+  // A reminder press can open another screen, which the modal would otherwise cover.
+  useEffect(() => navigation.addListener('blur', props.onCancel), [navigation, props.onCancel]);
+
   return (
     <Modal
       aria-label={props.title}

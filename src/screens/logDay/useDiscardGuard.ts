@@ -19,7 +19,8 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
   usePreventRemove(hasUnsavedChanges && !isClosing, ({ data }) => {
     Keyboard.dismiss();
     // Android back closes the confirmation if it is already open.
-    setBlockedAction(blockedAction === null ? data.action : null);
+    const isBackFromConfirmation = blockedAction !== null && data.action.type === 'GO_BACK';
+    setBlockedAction(isBackFromConfirmation ? null : data.action);
   });
 
   // Navigating in an effect lets usePreventRemove see isClosing first.
