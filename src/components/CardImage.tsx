@@ -11,17 +11,25 @@ interface CardImageProps {
   card: DrawnCard;
   width: number;
   hasShadow?: boolean;
+  /** Hides the image from screen readers, for a control whose own name includes the card's. */
+  isDecorative?: boolean;
 }
 
 /** Android decodes a bundled image at its full size, so small cards use the thumbnail. */
 const MAX_THUMBNAIL_WIDTH = 64;
 
-export function CardImage({ card, width, hasShadow = false }: CardImageProps): ReactElement {
+export function CardImage({
+  card,
+  width,
+  hasShadow = false,
+  isDecorative = false,
+}: CardImageProps): ReactElement {
   const { name, imageAsset } = getCard(card.cardId);
   const frame = getCardFrame(width);
   return (
     <View
-      accessible
+      accessible={!isDecorative}
+      aria-hidden={isDecorative}
       role="img"
       aria-label={formatCardLabel(name, card.reversed)}
       style={[styles.card, frame, hasShadow && getCardShadow(width)]}

@@ -18,11 +18,11 @@ interface DayLogPanelProps {
   onLog: () => void;
 }
 
-/** The rating and note of a day with Edit, or an invitation to log it. */
+/** The rating and note of a day with Edit, or a prompt to log it. */
 export function DayLogPanel({ day, prompt, logLabel, onLog }: DayLogPanelProps): ReactElement {
   if (day.rating === null) {
     return (
-      <Panel style={[layout.wrappingRow, styles.invitation]}>
+      <Panel style={[layout.wrappingRow, styles.unratedPanel]}>
         <View style={[layout.row, styles.prompt]}>
           <Icon name="weather-night" />
           <Text variant="heading" style={layout.shrink}>
@@ -48,7 +48,7 @@ export function DayLogPanel({ day, prompt, logLabel, onLog }: DayLogPanelProps):
 }
 
 const styles = StyleSheet.create({
-  invitation: { paddingVertical: 11, paddingRight: 12 },
+  unratedPanel: { paddingVertical: 11, paddingRight: 12 },
   // Takes nearly all free space, so the button only widens once it has wrapped to its own line.
   prompt: { flexGrow: 100, maxWidth: '100%' },
   summary: { paddingRight: 12 },

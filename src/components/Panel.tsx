@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import { CARD_PANEL_RADIUS, PANEL_PADDING, PANEL_RADIUS } from '../theme/layout';
+import {
+  CARD_PANEL_RADIUS,
+  PANEL_BORDER_WIDTH,
+  PANEL_PADDING,
+  PANEL_RADIUS,
+} from '../theme/layout';
 import { useTheme } from '../theme/useTheme';
 
 interface PanelProps extends ViewProps {
@@ -24,7 +29,7 @@ export function Panel({ variant = 'padded', style, ...viewProps }: PanelProps): 
 }
 
 const styles = StyleSheet.create({
-  panel: { borderWidth: 1, overflow: 'hidden' },
+  panel: { borderWidth: PANEL_BORDER_WIDTH, overflow: 'hidden' },
   padded: { borderRadius: PANEL_RADIUS, padding: PANEL_PADDING, gap: 12 },
   rows: { borderRadius: PANEL_RADIUS },
   card: { borderRadius: CARD_PANEL_RADIUS },

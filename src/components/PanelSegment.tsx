@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PANEL_RADIUS } from '../theme/layout';
+import { PANEL_BORDER_WIDTH, PANEL_RADIUS } from '../theme/layout';
 import { useTheme } from '../theme/useTheme';
 import { Divider } from './Divider';
 
@@ -29,14 +29,14 @@ export function PanelSegment({ index, rowCount, children }: PanelSegmentProps): 
 }
 
 const styles = StyleSheet.create({
-  segment: { borderLeftWidth: 1, borderRightWidth: 1 },
+  segment: { borderLeftWidth: PANEL_BORDER_WIDTH, borderRightWidth: PANEL_BORDER_WIDTH },
   first: {
-    borderTopWidth: 1,
+    borderTopWidth: PANEL_BORDER_WIDTH,
     borderTopLeftRadius: PANEL_RADIUS,
     borderTopRightRadius: PANEL_RADIUS,
   },
   last: {
-    borderBottomWidth: 1,
+    borderBottomWidth: PANEL_BORDER_WIDTH,
     borderBottomLeftRadius: PANEL_RADIUS,
     borderBottomRightRadius: PANEL_RADIUS,
   },

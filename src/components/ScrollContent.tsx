@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, SCREEN_PADDING } from '../theme/layout';
 
 interface ScrollContentProps {
+  ref?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -19,9 +20,19 @@ export function useContentPadding(): ViewStyle {
 }
 
 /** The scrolling body of a screen: a column of panels. */
-export function ScrollContent({ children }: ScrollContentProps): ReactElement {
+export function ScrollContent({ ref, children }: ScrollContentProps): ReactElement {
   const padding = useContentPadding();
-  return <ScrollView contentContainerStyle={[styles.content, padding]}>{children}</ScrollView>;
+  // A dialog is a React descendant of this view, which would otherwise consume the first press on
+  // one of the dialog's buttons to dismiss the keyboard.
+  return (
+    <ScrollView
+      ref={ref}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, padding]}
+    >
+      {children}
+    </ScrollView>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,7 @@ export interface ThemeColors {
   surface: string;
   surfaceMuted: string;
   border: string;
-  /** The outline of an input or of a switch that is off. At least 3:1 on every background. */
+  /** The outline of an input or of a switch that is off. At least 3:1 on `surface`. */
   outline: string;
   text: string;
   textMuted: string;

@@ -4,6 +4,7 @@ import { CARD_SHADOW_COLOR } from './colors';
 export const SCREEN_PADDING = 16;
 export const PANEL_PADDING = 16;
 export const GAP = 12;
+export const PANEL_BORDER_WIDTH = 1;
 export const PANEL_RADIUS = 20;
 export const CARD_PANEL_RADIUS = 24;
 export const BUTTON_HEIGHT = 52;
@@ -37,7 +38,10 @@ export function getMainCardWidth(windowHeight: number): number {
   return Math.round(cardHeight * CARD_ASPECT_RATIO);
 }
 
-/** Returns the style of a decorative square that is centred on its parent and ignores touches. */
+/**
+ * Returns the style of a decorative square that is centred on its parent and ignores touches. The
+ * parent must not size itself to its content: Yoga then resolves `left` against the available width.
+ */
 export function getCenteredSquare(size: number): ViewStyle {
   return {
     position: 'absolute',

@@ -53,8 +53,9 @@ function CardFace({ isFront, elapsedMs, startMs, children }: CardFaceProps): Rea
 }
 
 export function FlipCard({ card, width, timeline, startMs = 0 }: FlipCardProps): ReactElement {
+  // If this view were flattened, the rotating faces would intersect the halo behind them on iOS.
   return (
-    <View style={getCardFrame(width)}>
+    <View collapsable={false} style={getCardFrame(width)}>
       {!timeline.isComplete && (
         <CardFace isFront={false} elapsedMs={timeline.elapsedMs} startMs={startMs}>
           <CardBack width={width} />

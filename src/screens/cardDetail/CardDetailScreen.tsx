@@ -37,7 +37,7 @@ export function CardDetailScreen({
       <View onLayout={handleHistoryLayout}>
         <SectionTitle>Your record</SectionTitle>
         {cardStatistics ? (
-          <CardRecordSection card={cardStatistics} />
+          <CardRecordSection cardStatistics={cardStatistics} />
         ) : (
           <LoadStatus hasFailed={history.isError} onRetry={retryFailedReads} />
         )}

@@ -8,12 +8,12 @@ import type { CardStatistics } from '../../types/statistics';
 import { CardTotals } from './CardTotals';
 
 interface CardRecordSectionProps {
-  card: CardStatistics;
+  cardStatistics: CardStatistics;
 }
 
 /** The totals and the title of the list of days that follows them. */
-export function CardRecordSection({ card }: CardRecordSectionProps): ReactElement {
-  if (card.count === 0) {
+export function CardRecordSection({ cardStatistics }: CardRecordSectionProps): ReactElement {
+  if (cardStatistics.count === 0) {
     return (
       <MessagePanel
         illustration={<CardFan cardWidth={40} />}
@@ -24,7 +24,7 @@ export function CardRecordSection({ card }: CardRecordSectionProps): ReactElemen
   }
   return (
     <View style={styles.section}>
-      <CardTotals card={card} />
+      <CardTotals cardStatistics={cardStatistics} />
       <SectionTitle>Days with this card</SectionTitle>
     </View>
   );

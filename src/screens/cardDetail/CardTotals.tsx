@@ -13,19 +13,22 @@ import { useTheme } from '../../theme/useTheme';
 import type { CardStatistics } from '../../types/statistics';
 
 interface CardTotalsProps {
-  card: CardStatistics;
+  cardStatistics: CardStatistics;
 }
 
-export function CardTotals({ card }: CardTotalsProps): ReactElement {
+export function CardTotals({ cardStatistics }: CardTotalsProps): ReactElement {
   const colors = useTheme();
-  const ratingCounts = RATINGS.map(rating => ({ rating, count: getRatingCount(card, rating) }));
+  const ratingCounts = RATINGS.map(rating => ({
+    rating,
+    count: getRatingCount(cardStatistics, rating),
+  }));
   const barSegments = ratingCounts.filter(({ count }) => count > 0);
   return (
     <Panel>
       <View style={layout.wrappingRow}>
-        <Figure label="Drawn" value={card.count} />
-        <Figure label="Upright" value={card.uprightCount} />
-        <Figure label="Reversed" value={card.reversedCount} />
+        <Figure label="Drawn" value={cardStatistics.count} />
+        <Figure label="Upright" value={cardStatistics.uprightCount} />
+        <Figure label="Reversed" value={cardStatistics.reversedCount} />
       </View>
       <View
         style={[styles.bar, barSegments.length === 0 && { backgroundColor: colors.surfaceMuted }]}

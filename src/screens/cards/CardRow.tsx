@@ -16,7 +16,7 @@ import type { DayKey } from '../../types/time';
 import { CardSilhouette } from './CardSilhouette';
 
 interface CardRowProps {
-  card: CardStatistics;
+  cardStatistics: CardStatistics;
   todayKey: DayKey;
   onPress: (cardId: number) => void;
 }
@@ -29,29 +29,31 @@ function describeLastDraw(lastDayKey: DayKey | null, todayKey: DayKey): string {
     : `Last drawn ${getRelativeDayName(lastDayKey, todayKey) ?? formatShortDate(lastDayKey, todayKey)}`;
 }
 
-function describeRatings(card: CardStatistics): string[] {
-  return RATINGS.map(rating => `${RATING_LABELS[rating]} ${getRatingCount(card, rating)}`);
+function describeRatings(cardStatistics: CardStatistics): string[] {
+  return RATINGS.map(
+    rating => `${RATING_LABELS[rating]} ${getRatingCount(cardStatistics, rating)}`,
+  );
 }
 
-function CardRowContent({ card, todayKey, onPress }: CardRowProps): ReactElement {
+function CardRowContent({ cardStatistics, todayKey, onPress }: CardRowProps): ReactElement {
   const hasLargeText = useHasLargeText();
   const isCompact = useIsCompactWindow();
-  const { cardId, count } = card;
+  const { cardId, count } = cardStatistics;
   const { name } = getCard(cardId);
   const isMet = count > 0;
   const textColor = isMet ? 'text' : 'textMuted';
-  const lastDraw = describeLastDraw(card.lastDayKey, todayKey);
+  const lastDraw = describeLastDraw(cardStatistics.lastDayKey, todayKey);
   return (
     <LinkRow
       accessibleName={[
         name,
         formatCount(count, 'time'),
-        ...(isMet ? describeRatings(card) : []),
+        ...(isMet ? describeRatings(cardStatistics) : []),
         lastDraw,
       ].join(', ')}
       leading={
         isMet ? (
-          <CardImage card={{ cardId, reversed: false }} width={THUMBNAIL_WIDTH} />
+          <CardImage card={{ cardId, reversed: false }} width={THUMBNAIL_WIDTH} isDecorative />
         ) : (
           <CardSilhouette width={THUMBNAIL_WIDTH} />
         )
@@ -70,7 +72,7 @@ function CardRowContent({ card, todayKey, onPress }: CardRowProps): ReactElement
                 <View key={rating} style={styles.rating}>
                   <RatingIcon rating={rating} size={14} />
                   <Text variant="caption" color="textMuted">
-                    {getRatingCount(card, rating)}
+                    {getRatingCount(cardStatistics, rating)}
                   </Text>
                 </View>
               ))}

@@ -70,7 +70,7 @@ export function SortedDeck({ statistics }: SortedDeckProps): ReactElement {
         ListHeaderComponent={isEmpty ? emptyState : null}
         renderItem={({ item, index }) => (
           <PanelSegment index={index} rowCount={cards.length}>
-            <CardRow card={item} todayKey={todayKey} onPress={openCardDetail} />
+            <CardRow cardStatistics={item} todayKey={todayKey} onPress={openCardDetail} />
           </PanelSegment>
         )}
       />

@@ -13,7 +13,7 @@ import { useSpread } from '../../hooks/useSpread';
 import { useIsCompactWindow } from '../../theme/windowSize';
 import type { MainScreenProps } from '../../types/navigation';
 import { DayCardPanel } from './DayCardPanel';
-import { DeleteDayButton } from './DeleteDayButton';
+import { DeleteDayButton } from '../common/DeleteDayButton';
 import { SpreadSummary } from './SpreadSummary';
 
 export function DayDetailScreen({ navigation, route }: MainScreenProps<'DayDetail'>): ReactElement {

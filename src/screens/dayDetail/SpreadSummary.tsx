@@ -37,7 +37,7 @@ export function SpreadSummary({ spread }: SpreadSummaryProps): ReactElement {
             <Text variant="overline" color="textMuted">
               {label}
             </Text>
-            <CardImage card={card} width={62} />
+            <CardImage card={card} width={62} isDecorative />
             <View>
               <Text variant="captionStrong" align="center">
                 {name}

@@ -13,21 +13,21 @@ interface NoteFieldProps {
  * composition on iOS. Its text is replaced, by remounting it, only after a change exceeds the limit.
  */
 export function NoteField({ note, onChange }: NoteFieldProps): ReactElement {
-  const [mounted, setMounted] = useState({ revision: 0, text: note });
+  const [initialInput, setInitialInput] = useState({ revision: 0, text: note });
   const noteLength = getNoteLength(note);
   const isFull = noteLength >= MAX_NOTE_LENGTH;
 
   function handleChangeText(text: string): void {
     const allowedText = truncateNote(text);
     if (allowedText !== text) {
-      setMounted(({ revision }) => ({ revision: revision + 1, text: allowedText }));
+      setInitialInput(({ revision }) => ({ revision: revision + 1, text: allowedText }));
     }
     onChange(allowedText);
   }
 
   return (
     <TextField
-      key={mounted.revision}
+      key={initialInput.revision}
       label="One line, if you like"
       accessory={
         <Text
@@ -37,8 +37,8 @@ export function NoteField({ note, onChange }: NoteFieldProps): ReactElement {
           {`${noteLength} / ${MAX_NOTE_LENGTH}`}
         </Text>
       }
-      autoFocus={mounted.revision > 0}
-      defaultValue={mounted.text}
+      autoFocus={initialInput.revision > 0}
+      defaultValue={initialInput.text}
       // maxLength counts UTF-16 units, so it matches the grapheme limit only for a full note.
       maxLength={isFull ? note.length : undefined}
       onChangeText={handleChangeText}

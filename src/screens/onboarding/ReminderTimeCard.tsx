@@ -10,7 +10,7 @@ import { layout } from '../../theme/layout';
 import { DAY_PERIOD_ICONS } from '../../theme/symbols';
 import type { ReminderId } from '../../types/reminder';
 import type { TimeOfDay } from '../../types/time';
-import { ReminderTimeButton } from '../settings/ReminderTimeButton';
+import { ReminderTimeButton } from '../common/ReminderTimeButton';
 
 interface ReminderTimeCardProps {
   id: ReminderId;

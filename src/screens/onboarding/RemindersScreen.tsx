@@ -29,10 +29,10 @@ export function RemindersScreen(): ReactElement {
   );
   return (
     <OnboardingLayout footer={footer}>
-      <View style={[styles.mark, !isCompact && styles.spacious]}>
+      <View style={[styles.mark, !isCompact && styles.bottomPadding]}>
         <BrandMark size={isCompact ? 60 : 104} hasBackground />
       </View>
-      <View style={[styles.introduction, !isCompact && styles.spacious]}>
+      <View style={[styles.introduction, !isCompact && styles.bottomPadding]}>
         <Text role="heading" variant="title" align="center">
           Two quiet reminders
         </Text>
@@ -49,5 +49,5 @@ export function RemindersScreen(): ReactElement {
 const styles = StyleSheet.create({
   mark: { alignItems: 'center' },
   introduction: { gap: 4 },
-  spacious: { paddingBottom: 12 },
+  bottomPadding: { paddingBottom: 12 },
 });

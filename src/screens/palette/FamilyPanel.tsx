@@ -4,7 +4,7 @@ import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
 import { wasOrientationDrawn } from '../../domain/cardStatistics';
 import { useScreenLinks } from '../../hooks/useScreenLinks';
-import { layout, MIN_TOUCH_TARGET, SCREEN_PADDING } from '../../theme/layout';
+import { layout, MIN_TOUCH_TARGET, PANEL_BORDER_WIDTH, SCREEN_PADDING } from '../../theme/layout';
 import type { Statistics } from '../../types/statistics';
 import type { FamilySection } from './colorFamilies';
 import { PaletteCell } from './PaletteCell';
@@ -16,7 +16,6 @@ interface FamilyPanelProps {
 
 const MAX_COLUMN_COUNT = 7;
 const GRID_PADDING = 10;
-const PANEL_BORDER_WIDTH = 1;
 
 export function FamilyPanel({ section, statistics }: FamilyPanelProps): ReactElement {
   const { openLuckyPair } = useScreenLinks();

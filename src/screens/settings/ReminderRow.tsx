@@ -10,7 +10,7 @@ import { layout, MIN_TOUCH_TARGET } from '../../theme/layout';
 import { DAY_PERIOD_ICONS } from '../../theme/symbols';
 import { useTheme } from '../../theme/useTheme';
 import type { ReminderId } from '../../types/reminder';
-import { ReminderTimeButton } from './ReminderTimeButton';
+import { ReminderTimeButton } from '../common/ReminderTimeButton';
 import { Toggle } from './Toggle';
 
 interface ReminderRowProps {

@@ -12,7 +12,7 @@ import { PermissionNotice } from './PermissionNotice';
 import { ReminderRow } from './ReminderRow';
 import { SettingsGroup } from './SettingsGroup';
 import { Toggle } from './Toggle';
-import { UnreadableSettingsNotice } from './UnreadableSettingsNotice';
+import { UnreadableSettingsNotice } from '../common/UnreadableSettingsNotice';
 
 export function SettingsScreen(): ReactElement {
   const settings = useSettings();

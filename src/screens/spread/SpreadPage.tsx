@@ -47,7 +47,7 @@ export function SpreadPage({
     <View role="group" aria-label={label} style={[styles.page, { width }]}>
       <Panel variant="card">
         <View style={[styles.stage, { backgroundColor: orientation.luckyColorHex }]}>
-          <Animated.View style={[styles.card, cardStyle]}>
+          <Animated.View style={[styles.card, { width: cardWidth }, cardStyle]}>
             <Halo size={cardWidth * HALO_SCALE} color={getHaloColor(orientation.luckyColorHex)} />
             <CardImage card={card} width={cardWidth} hasShadow />
           </Animated.View>

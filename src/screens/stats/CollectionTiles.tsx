@@ -6,6 +6,7 @@ import { CARD_COUNT, LUCKY_COLOR_COUNT } from '../../domain/deckStructure';
 import { useScreenLinks } from '../../hooks/useScreenLinks';
 import { GAP } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
+import { useWrappingColumnStyle } from '../../theme/windowSize';
 import type { JournalHistory } from '../../types/statistics';
 import { CollectionTile } from './CollectionTile';
 
@@ -17,6 +18,7 @@ const RECENT_COLOR_COUNT = 8;
 
 export function CollectionTiles({ history }: CollectionTilesProps): ReactElement {
   const colors = useTheme();
+  const columnStyle = useWrappingColumnStyle(136);
   const { openPalette } = useScreenLinks();
   const { metCount, luckyColorCount } = history.statistics;
   return (
@@ -25,7 +27,7 @@ export function CollectionTiles({ history }: CollectionTilesProps): ReactElement
         accessible
         role="group"
         aria-label={`Cards met: ${metCount} of ${CARD_COUNT}`}
-        style={styles.column}
+        style={columnStyle}
       >
         <CollectionTile title="Cards met" count={metCount} total={CARD_COUNT}>
           <View
@@ -39,7 +41,7 @@ export function CollectionTiles({ history }: CollectionTilesProps): ReactElement
       <Touchable
         aria-label={`Your colours: ${luckyColorCount} of ${LUCKY_COLOR_COUNT}`}
         onPress={openPalette}
-        style={styles.column}
+        style={columnStyle}
       >
         <CollectionTile
           title="Your colours"
@@ -61,7 +63,6 @@ export function CollectionTiles({ history }: CollectionTilesProps): ReactElement
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
-  column: { flexGrow: 1, minWidth: '47%' },
   progress: { minWidth: 8, borderRadius: 4 },
   colorSegment: { width: `${100 / RECENT_COLOR_COUNT}%` },
 });

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Panel } from '../../components/Panel';
 import { Text } from '../../components/Text';
@@ -45,12 +45,17 @@ export function MonthCalendar({ days }: MonthCalendarProps): ReactElement {
   const clampMonth = (month: number): number => Math.min(Math.max(month, firstMonth), currentMonth);
   const shownMonth = clampMonth(pastMonth ?? currentMonth);
 
+  function showMonth(month: number): void {
+    setPastMonth(month === currentMonth ? null : month);
+    AccessibilityInfo.announceForAccessibility(formatMonthAndYear(getFirstDayKey(month)));
+  }
+
   return (
     <Panel style={styles.panel}>
       <View style={[layout.wrappingRow, styles.header]}>
         <Text
           role="heading"
-          aria-live="polite"
+
           variant="heading"
           style={hasLargeText ? styles.fullWidthTitle : layout.fill}
         >
@@ -65,7 +70,7 @@ export function MonthCalendar({ days }: MonthCalendarProps): ReactElement {
                 label={label}
                 icon={icon}
                 isDisabled={targetMonth === shownMonth}
-                onPress={() => setPastMonth(targetMonth === currentMonth ? null : targetMonth)}
+                onPress={() => showMonth(targetMonth)}
               />
             );
           })}

@@ -4,6 +4,7 @@ import { Figure } from '../../components/Figure';
 import { Panel } from '../../components/Panel';
 import { getCurrentStreak } from '../../domain/streaks';
 import { useTodayKey } from '../../hooks/useToday';
+import { useWrappingColumnStyle } from '../../theme/windowSize';
 import type { Statistics } from '../../types/statistics';
 
 interface SummaryPanelProps {
@@ -11,6 +12,7 @@ interface SummaryPanelProps {
 }
 
 export function SummaryPanel({ statistics }: SummaryPanelProps): ReactElement {
+  const columnStyle = useWrappingColumnStyle(130);
   const todayKey = useTodayKey();
   const { drawCount, daysRecorded, streaks, longestStreak, goodRate } = statistics;
   const hasDraws = drawCount > 0;
@@ -18,14 +20,14 @@ export function SummaryPanel({ statistics }: SummaryPanelProps): ReactElement {
   // The figures are in pairs so that large text wraps them two by two.
   return (
     <Panel style={styles.panel}>
-      <View style={styles.pair}>
+      <View style={[styles.pair, columnStyle]}>
         <Figure label={'Days\nrecorded'} value={hasDraws ? daysRecorded : null} />
         <Figure
           label={'Current\nstreak'}
           value={hasDraws ? getCurrentStreak(streaks, todayKey) : null}
         />
       </View>
-      <View style={styles.pair}>
+      <View style={[styles.pair, columnStyle]}>
         <Figure label={'Longest\nstreak'} value={hasDraws ? longestStreak : null} />
         <Figure label={'Good\nrate'} value={goodRate === null ? null : `${goodRate}%`} />
       </View>
@@ -41,5 +43,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
     paddingVertical: 13,
   },
-  pair: { flexDirection: 'row', flexGrow: 1 },
+  pair: { flexDirection: 'row' },
 });

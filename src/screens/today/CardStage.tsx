@@ -52,7 +52,7 @@ export function CardStage({ orientation, timeline, isEvening }: CardStageProps):
 
   return (
     <Animated.View style={[layout.center, styles.stage, stageStyle]}>
-      <Animated.View style={cardStyle}>
+      <Animated.View style={[{ width: frame.width, height: frame.height }, cardStyle]}>
         {!timeline.isComplete && (
           <Halo size={(frame.width * HALO_SCALE) / FACE_DOWN_SCALE} color={BRAND_COLORS.halo} />
         )}

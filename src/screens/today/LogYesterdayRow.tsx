@@ -23,7 +23,7 @@ export function LogYesterdayRow(): ReactElement | null {
     <Panel variant="rows">
       <LinkRow
         accessibleName={`Log yesterday, ${summary}`}
-        leading={<CardImage card={yesterday} width={28} />}
+        leading={<CardImage card={yesterday} width={28} isDecorative />}
         onPress={() => openLogDay(yesterday.dayKey)}
       >
         <Text variant="label">Log yesterday</Text>

@@ -3,7 +3,7 @@ import { Notice } from '../../components/Notice';
 import { useRetryFailedReads } from '../../hooks/useAppLifecycle';
 import { useHistory } from '../../hooks/useHistory';
 import { useYesterday } from '../../hooks/useToday';
-import { UnreadableSettingsNotice } from '../settings/UnreadableSettingsNotice';
+import { UnreadableSettingsNotice } from '../common/UnreadableSettingsNotice';
 
 /** Reports the read failures that do not prevent today's draw. */
 export function TodayNotices(): ReactElement {

@@ -5,7 +5,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { getStoredValue } from '../../domain/stored';
 import { useRetryFailedReads } from '../../hooks/useAppLifecycle';
 import { useTodayDraw, useTodayKey } from '../../hooks/useToday';
-import { DeleteDayButton } from '../dayDetail/DeleteDayButton';
+import { DeleteDayButton } from '../common/DeleteDayButton';
 import { StreakPill } from './StreakPill';
 import { TodayContent } from './TodayContent';
 import { TodayHeader } from './TodayHeader';
