@@ -22,7 +22,12 @@ export class MemoryStorage implements KeyValueStorage {
 
   async getMany(keys: string[]): Promise<Record<string, string | null>> {
     assertBatchSize(keys);
-    return Object.fromEntries(keys.map(key => [key, this.values.get(key) ?? null]));
+    // Assigns each property, as AsyncStorage does. Object.fromEntries would distort the benchmark.
+    const texts: Record<string, string | null> = {};
+    for (const key of keys) {
+      texts[key] = this.values.get(key) ?? null;
+    }
+    return texts;
   }
 
   async getAllKeys(): Promise<string[]> {
