@@ -27,13 +27,20 @@ function summarizeCard(cardId: number, days: readonly DayRecord[]): CardStatisti
   };
 }
 
+const UNDRAWN_CARDS = Array.from({ length: CARD_COUNT }, (_, cardId) => summarizeCard(cardId, []));
+
 /** Returns one entry for each card, in deck order. `days` must be in ascending order. */
 export function computeCardStatistics(days: readonly DayRecord[]): CardStatistics[] {
-  const daysByCardId = Array.from({ length: CARD_COUNT }, (): DayRecord[] => []);
+  const daysByCardId = new Array<DayRecord[]>(CARD_COUNT);
   for (const day of days) {
-    daysByCardId[day.cardId]?.push(day);
+    (daysByCardId[day.cardId] ??= []).push(day);
   }
-  return daysByCardId.map((cardDays, cardId) => summarizeCard(cardId, cardDays.reverse()));
+  const cards = [...UNDRAWN_CARDS];
+  // The array is sparse, so forEach visits only the cards that were drawn.
+  daysByCardId.forEach((cardDays, cardId) => {
+    cards[cardId] = summarizeCard(cardId, cardDays.reverse());
+  });
+  return cards;
 }
 
 export function getCardStatistics(statistics: Statistics, cardId: number): CardStatistics {

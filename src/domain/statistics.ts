@@ -17,17 +17,18 @@ export function getRatedCount(card: CardStatistics): number {
 /** `days` must be in ascending order. The result does not depend on the current day. */
 export function computeStatistics(days: readonly DayRecord[]): Statistics {
   const cards = computeCardStatistics(days);
+  const metCards = cards.filter(card => card.count > 0);
   const streaks = listStreaks(days);
-  const daysRecorded = cards.reduce((total, card) => total + getRatedCount(card), 0);
-  const goodCount = cards.reduce((total, card) => total + card.goodCount, 0);
+  const daysRecorded = metCards.reduce((total, card) => total + getRatedCount(card), 0);
+  const goodCount = metCards.reduce((total, card) => total + card.goodCount, 0);
   return {
     drawCount: days.length,
     daysRecorded,
     goodRate: computeGoodRate(goodCount, daysRecorded),
-    metCount: cards.filter(card => card.count > 0).length,
+    metCount: metCards.length,
     luckyColorCount:
-      cards.filter(card => card.uprightCount > 0).length +
-      cards.filter(card => card.reversedCount > 0).length,
+      metCards.filter(card => card.uprightCount > 0).length +
+      metCards.filter(card => card.reversedCount > 0).length,
     longestStreak: getLongestStreak(streaks),
     streaks,
     cards,
