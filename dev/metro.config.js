@@ -1,8 +1,17 @@
 const fs = require('node:fs');
 const path = require('node:path');
+const escapeRegExp = require('escape-string-regexp');
 const appConfig = require('../metro.config');
 
 const PAGE_PATH = path.join(__dirname, 'index.html');
+
+const BLOCKED_DIRECTORIES = [
+  // The icon package requires expo-font optionally, and that package's web build does not bundle.
+  'node_modules/expo-font',
+  // The checks recreate these, and Metro's watcher throws if a directory disappears as it is added.
+  'build',
+  'test-results',
+].map(directory => new RegExp(`^${escapeRegExp(path.join(__dirname, '..', directory, path.sep))}`));
 
 function servePage(metroMiddleware) {
   return (request, response, next) => {
@@ -20,8 +29,7 @@ module.exports = {
     ...appConfig.resolver,
     platforms: ['web'],
     resolverMainFields: ['browser', 'module', 'main'],
-    // The icon package requires expo-font optionally, and that package's web build does not bundle.
-    blockList: [appConfig.resolver.blockList, /node_modules[\\/]expo-font[\\/]/].flat(),
+    blockList: [appConfig.resolver.blockList, BLOCKED_DIRECTORIES].flat(),
     resolveRequest: (context, moduleName, platform) =>
       context.resolveRequest(
         { ...context, preferNativePlatform: false },
