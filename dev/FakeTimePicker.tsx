@@ -16,13 +16,8 @@ function TimeSheet({ title, time, onConfirm, onCancel }: TimePickerProps): React
   const [minute, setMinute] = useState(time.slice(3));
   return (
     <Modal aria-label={title} transparent onRequestClose={onCancel}>
-      <View
-        style={[
-          styles.scrim,
-          { backgroundColor: colors.scrim, paddingBottom: insets.bottom + GAP },
-        ]}
-      >
-        <Panel>
+      <View style={[styles.scrim, { backgroundColor: colors.scrim }]}>
+        <Panel style={[styles.sheet, { paddingBottom: insets.bottom + GAP }]}>
           <Text role="heading" variant="subtitle" align="center">
             {title}
           </Text>
@@ -50,5 +45,6 @@ export function FakeTimePicker(props: TimePickerProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: 'flex-end', padding: GAP },
+  scrim: { flex: 1, justifyContent: 'flex-end' },
+  sheet: { borderWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 });

@@ -127,7 +127,7 @@ describe('deleting', () => {
 
     for (const label of [
       '20 January, no card',
-      'Days recorded: 1',
+      'Day recorded: 1',
       'Longest streak: 1',
       'Good rate: 0%',
       'Cards met: 1 of 78',

@@ -127,7 +127,7 @@ describe('the day count of a colour', () => {
 
     await pressButton(/^The Star, reversed/);
 
-    expect(screen.getByText('Not your colour on any day yet')).toBeOnTheScreen();
+    expect(screen.getByText('Not one of your colours yet')).toBeOnTheScreen();
   });
 });
 

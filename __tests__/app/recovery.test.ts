@@ -63,7 +63,7 @@ describe('an unreadable record for today', () => {
   it('is reported on Today instead of Draw', async () => {
     await renderApp(options);
 
-    expect(getHeading("Today's record couldn't be read")).toBeOnTheScreen();
+    expect(getHeading("Couldn't read today's card")).toBeOnTheScreen();
     expect(queryButton('Draw')).not.toBeOnTheScreen();
   });
 
@@ -94,7 +94,7 @@ describe('an unreadable spread', () => {
   it('is reported on Spread instead of Reveal', async () => {
     await pressButton(/^Three-card draw/);
 
-    expect(getHeading("These cards couldn't be read")).toBeOnTheScreen();
+    expect(getHeading("Couldn't read this draw")).toBeOnTheScreen();
     expect(queryButton('Reveal')).not.toBeOnTheScreen();
   });
 

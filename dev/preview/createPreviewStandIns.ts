@@ -9,9 +9,9 @@ import { createFixedClock, FakeClock } from '../FakeClock';
 import { MemoryStorage } from '../MemoryStorage';
 import { buildDay, serializeJournal, serializeSettings } from '../sampleJournal';
 import { SCENARIO_MORNING, type Scenario } from '../scenarios';
+import { createSeededRandom } from '../seededRandom';
 
-const BROWSER_SERVICES: Pick<Services, 'getRandom' | 'clipboard' | 'haptics' | 'logger'> = {
-  getRandom: Math.random,
+const BROWSER_SERVICES: Pick<Services, 'clipboard' | 'haptics' | 'logger'> = {
   clipboard: { copyText: text => navigator.clipboard.writeText(text) },
   haptics: { triggerImpact: () => {}, triggerSelection: () => {} },
   logger: consoleLogger,
@@ -21,12 +21,13 @@ const BROWSER_SERVICES: Pick<Services, 'getRandom' | 'clipboard' | 'haptics' | '
 export function createPersistentStandIns(): StandIns {
   return createStandIns({
     ...BROWSER_SERVICES,
+    getRandom: Math.random,
     clock: new FakeClock(systemClock),
     openDatabase: createAsyncStorage,
   });
 }
 
-/** Keeps everything in memory. `todayCard`, if given, replaces the scenario's draw for today. */
+/** Is in memory and seeded. `todayCard`, if given, replaces the scenario's draw for today. */
 export function createScenarioStandIns(scenario: Scenario, todayCard: DrawnCard | null): StandIns {
   const clock = createFixedClock(scenario.localTime ?? SCENARIO_MORNING);
   const replacedDays = todayCard ? [buildDay(getDayKey(clock.getNow()), todayCard)] : [];
@@ -36,6 +37,7 @@ export function createScenarioStandIns(scenario: Scenario, todayCard: DrawnCard 
   };
   const standIns = createStandIns({
     ...BROWSER_SERVICES,
+    getRandom: createSeededRandom(1),
     clock,
     openDatabase: name => new MemoryStorage(contents[name]),
   });

@@ -48,7 +48,7 @@ export function DayLogPanel({ day, prompt, logLabel, onLog }: DayLogPanelProps):
 }
 
 const styles = StyleSheet.create({
-  unratedPanel: { paddingVertical: 11, paddingRight: 12 },
+  unratedPanel: { paddingVertical: 11, rowGap: 12 },
   // Takes nearly all free space, so the button only widens once it has wrapped to its own line.
   prompt: { flexGrow: 100, maxWidth: '100%' },
   summary: { paddingRight: 12 },

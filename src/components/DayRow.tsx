@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { formatShortDate } from '../domain/dateFormat';
 import { formatOrientation, formatRating } from '../domain/labels';
+import { useIsCompactWindow } from '../theme/windowSize';
 import type { DayRecord } from '../types/journal';
 import type { DayKey } from '../types/time';
 import { preventLineBreaks } from './lineBreaks';
@@ -21,6 +22,8 @@ export function DayRow({ day, onPress }: DayRowProps): ReactElement {
     formatRating(day.rating),
   ];
   const summary = summaryParts.join(' · ');
+  // A narrow row omits the rating's name, which its icon also shows.
+  const visibleParts = useIsCompactWindow() ? summaryParts.slice(0, -1) : summaryParts;
   return (
     <LinkRow
       accessibleName={day.note === null ? summary : `${summary}. ${day.note}`}
@@ -28,7 +31,7 @@ export function DayRow({ day, onPress }: DayRowProps): ReactElement {
       onPress={() => onPress(day.dayKey)}
     >
       <Text variant="caption" color="textMuted">
-        {summaryParts.map(preventLineBreaks).join(' · ')}
+        {visibleParts.map(preventLineBreaks).join(' · ')}
       </Text>
       {day.note !== null && <Text>{day.note}</Text>}
     </LinkRow>

@@ -8,12 +8,22 @@ import { FailurePanel } from './FailurePanel';
 interface LoadStatusProps {
   hasFailed: boolean;
   onRetry: () => void;
+  skeleton?: keyof typeof SKELETONS;
 }
 
-const SKELETON_PROPORTIONS = [6, 1, 1];
+/** The relative heights of the blocks. */
+const SKELETONS = {
+  card: [6, 1, 1],
+  list: [1, 2, 2, 2, 2, 2],
+  calendar: [1, 4, 1],
+};
 
 /** Replaces a screen's content until its data is loaded: a skeleton, or the read failure. */
-export function LoadStatus({ hasFailed, onRetry }: LoadStatusProps): ReactElement {
+export function LoadStatus({
+  hasFailed,
+  onRetry,
+  skeleton = 'card',
+}: LoadStatusProps): ReactElement {
   const colors = useTheme();
   if (hasFailed) {
     return (
@@ -27,7 +37,7 @@ export function LoadStatus({ hasFailed, onRetry }: LoadStatusProps): ReactElemen
   }
   return (
     <View accessible role="progressbar" aria-label="Loading" aria-busy style={styles.skeleton}>
-      {SKELETON_PROPORTIONS.map((flexGrow, index) => (
+      {SKELETONS[skeleton].map((flexGrow, index) => (
         <View
           key={index}
           style={[styles.block, { flexGrow, backgroundColor: colors.surfaceMuted }]}

@@ -56,7 +56,7 @@ export const DARK_COLORS: ThemeColors = {
   ratingNeutral: '#A3B4E0',
   ratingNegative: '#EDA27C',
   danger: '#FF8F85',
-  swatchOutline: 'rgba(243, 237, 224, 0.2)',
+  swatchOutline: 'rgba(243, 237, 224, 0.3)',
   halo: 'rgba(139, 122, 226, 0.42)',
   scrim: 'rgba(8, 6, 16, 0.72)',
 };

@@ -18,7 +18,7 @@ export function CardRecordSection({ cardStatistics }: CardRecordSectionProps): R
       <MessagePanel
         illustration={<CardFan cardWidth={40} />}
         title="Not drawn yet"
-        message="Each day that this is your card is kept here, with its mark and line."
+        message="The days you draw this card appear here."
       />
     );
   }

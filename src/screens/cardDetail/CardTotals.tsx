@@ -10,6 +10,7 @@ import { getRatingCount } from '../../domain/statistics';
 import { layout } from '../../theme/layout';
 import { RATING_COLOR_TOKENS } from '../../theme/symbols';
 import { useTheme } from '../../theme/useTheme';
+import { useHasLargeText } from '../../theme/windowSize';
 import type { CardStatistics } from '../../types/statistics';
 
 interface CardTotalsProps {
@@ -18,6 +19,7 @@ interface CardTotalsProps {
 
 export function CardTotals({ cardStatistics }: CardTotalsProps): ReactElement {
   const colors = useTheme();
+  const hasLargeText = useHasLargeText();
   const ratingCounts = RATINGS.map(rating => ({
     rating,
     count: getRatingCount(cardStatistics, rating),
@@ -47,9 +49,9 @@ export function CardTotals({ cardStatistics }: CardTotalsProps): ReactElement {
             accessible
             role="group"
             aria-label={`${RATING_LABELS[rating]}: ${count}`}
-            style={styles.legendItem}
+            style={[styles.legendItem, hasLargeText && styles.fullWidthLegendItem]}
           >
-            <RatingIcon rating={rating} size={14} />
+            <RatingIcon rating={rating} size={hasLargeText ? 24 : 14} />
             <Text variant="caption">{RATING_LABELS[rating]}</Text>
             <Text variant="captionStrong">{count}</Text>
           </View>
@@ -61,6 +63,7 @@ export function CardTotals({ cardStatistics }: CardTotalsProps): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', gap: 2, height: 8, borderRadius: 4, overflow: 'hidden' },
+  fullWidthLegendItem: { width: '100%', gap: 8 },
   legend: { columnGap: 4 },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: 3 },
 });

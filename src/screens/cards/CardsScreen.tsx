@@ -30,7 +30,7 @@ export function CardsScreen(): ReactElement {
         <SortedDeck statistics={statistics} />
       ) : (
         <ScrollContent>
-          <LoadStatus hasFailed={history.isError} onRetry={retryFailedReads} />
+          <LoadStatus skeleton="list" hasFailed={history.isError} onRetry={retryFailedReads} />
         </ScrollContent>
       )}
     </>

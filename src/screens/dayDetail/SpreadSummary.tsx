@@ -54,6 +54,6 @@ export function SpreadSummary({ spread }: SpreadSummaryProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: 4, paddingHorizontal: 8, paddingVertical: 14 },
+  columns: { flexDirection: 'row', gap: 4, paddingHorizontal: 14, paddingVertical: 14 },
   slot: { alignItems: 'center', gap: 7 },
 });

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { Button } from '../../components/Button';
 import { CardImage } from '../../components/CardImage';
+import { preventLineBreaks } from '../../components/lineBreaks';
 import { Text } from '../../components/Text';
+import { hideToast, showToast } from '../../components/toast';
 import { getCard } from '../../data/deck';
 import { formatDayAndMonth, formatLongDate, getRelativeDayName } from '../../domain/dateFormat';
 import { normalizeNote } from '../../domain/note';
@@ -21,8 +22,6 @@ interface LogDayFormProps {
   day: DayRecord;
 }
 
-const RATING_REQUIRED_MESSAGE = 'Choose Good, Ordinary or Not great first.';
-
 export function LogDayForm({ day }: LogDayFormProps): ReactElement {
   const { haptics } = useServices();
   const todayKey = useTodayKey();
@@ -36,12 +35,13 @@ export function LogDayForm({ day }: LogDayFormProps): ReactElement {
     haptics.triggerSelection();
     setRating(selectedRating);
     setIsRatingMissing(false);
+    hideToast();
   }
 
   function handleSave(): void {
     if (rating === null) {
       setIsRatingMissing(true);
-      AccessibilityInfo.announceForAccessibility(RATING_REQUIRED_MESSAGE);
+      showToast('error', 'Choose Good, Ordinary or Not great first.');
     } else {
       saveDayLog.mutate({ rating, note }, { onSuccess: guard.closeScreen });
     }
@@ -51,7 +51,7 @@ export function LogDayForm({ day }: LogDayFormProps): ReactElement {
     <>
       <CardImage card={day} width={24} />
       <Text variant="caption" color="textMuted" style={layout.fill}>
-        {`${formatLongDate(day.dayKey, todayKey)} · ${getCard(day.cardId).name}`}
+        {`${formatLongDate(day.dayKey, todayKey)} · ${preventLineBreaks(getCard(day.cardId).name)}`}
       </Text>
     </>
   );
@@ -66,12 +66,11 @@ export function LogDayForm({ day }: LogDayFormProps): ReactElement {
         <Text role="heading" variant="title">
           {`How was ${getRelativeDayName(day.dayKey, todayKey) ?? formatDayAndMonth(day.dayKey)}?`}
         </Text>
-        <RatingPicker selectedRating={rating} onSelect={handleSelectRating} />
-        {isRatingMissing && (
-          <Text variant="captionStrong" color="danger" align="center">
-            {RATING_REQUIRED_MESSAGE}
-          </Text>
-        )}
+        <RatingPicker
+          selectedRating={rating}
+          hasError={isRatingMissing}
+          onSelect={handleSelectRating}
+        />
         <NoteField note={note} onChange={setNote} />
       </ModalLayout>
       {guard.isConfirming && (

@@ -13,13 +13,19 @@ import type { Rating } from '../../types/journal';
 
 interface RatingPickerProps {
   selectedRating: Rating | null;
+  hasError: boolean;
   onSelect: (rating: Rating) => void;
 }
 
-export function RatingPicker({ selectedRating, onSelect }: RatingPickerProps): ReactElement {
+export function RatingPicker({
+  selectedRating,
+  hasError,
+  onSelect,
+}: RatingPickerProps): ReactElement {
   const colors = useTheme();
   const hasLargeText = useHasLargeText();
   const isCompact = useIsCompactWindow();
+  const unselectedBorderColor = hasError ? colors.danger : colors.border;
   return (
     <View role="radiogroup" aria-label="Rating" style={styles.picker}>
       {RATINGS.map(rating => {
@@ -39,7 +45,7 @@ export function RatingPicker({ selectedRating, onSelect }: RatingPickerProps): R
               hasLargeText && styles.fullWidthOption,
               {
                 backgroundColor: isSelected ? ratingColor : colors.surface,
-                borderColor: isSelected ? ratingColor : colors.border,
+                borderColor: isSelected ? ratingColor : unselectedBorderColor,
               },
             ]}
           >

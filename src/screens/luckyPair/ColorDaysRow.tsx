@@ -20,7 +20,7 @@ interface ColorDaysRowProps {
 function describeColorDays(days: readonly DayRecord[], todayKey: DayKey): string {
   const [latestDay] = days;
   if (latestDay === undefined) {
-    return 'Not your colour on any day yet';
+    return 'Not one of your colours yet';
   }
   const date = formatShortDate(latestDay.dayKey, todayKey);
   return days.length === 1

@@ -9,6 +9,7 @@ import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import { layout, MIN_TOUCH_TARGET } from '../../theme/layout';
 import { DAY_PERIOD_ICONS } from '../../theme/symbols';
 import { useTheme } from '../../theme/useTheme';
+import { useHasLargeText } from '../../theme/windowSize';
 import type { ReminderId } from '../../types/reminder';
 import { ReminderTimeButton } from '../common/ReminderTimeButton';
 import { Toggle } from './Toggle';
@@ -19,6 +20,7 @@ interface ReminderRowProps {
 
 export function ReminderRow({ id }: ReminderRowProps): ReactElement {
   const colors = useTheme();
+  const hasLargeText = useHasLargeText();
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
   const timeKey = `${id}Time` as const;
@@ -27,7 +29,7 @@ export function ReminderRow({ id }: ReminderRowProps): ReactElement {
     <ListRow leading={<Icon name={DAY_PERIOD_ICONS[id]} />} style={styles.row}>
       <View style={[layout.wrappingRow, styles.content]}>
         <Text variant="label">{REMINDER_LABELS[id]}</Text>
-        <View style={[layout.wrappingRow, styles.controls]}>
+        <View style={[layout.wrappingRow, styles.controls, hasLargeText && layout.grow]}>
           <ReminderTimeButton
             id={id}
             time={settings[timeKey]}

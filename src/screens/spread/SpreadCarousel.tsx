@@ -90,5 +90,5 @@ export function SpreadCarousel({ spread }: SpreadCarouselProps): ReactElement {
 const styles = StyleSheet.create({
   carousel: { gap: GAP },
   scrollView: { marginHorizontal: -SCREEN_PADDING },
-  pages: { paddingRight: NEXT_PAGE_WIDTH },
+  pages: { paddingRight: SCREEN_PADDING },
 });

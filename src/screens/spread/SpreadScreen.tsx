@@ -23,7 +23,7 @@ export function SpreadScreen({ navigation, route }: MainScreenProps<'Spread'>): 
     if (stored.status === 'unreadable') {
       return (
         <FailurePanel
-          title="These cards couldn't be read"
+          title="Couldn't read this draw"
           message="The day's own card, rating and note aren't affected."
         >
           <Button label="Go back" onPress={navigation.goBack} />

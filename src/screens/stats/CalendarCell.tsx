@@ -15,11 +15,18 @@ interface CalendarCellProps {
   /** Null for a day of another month. */
   dayKey: DayKey | null;
   day: DayRecord | undefined;
+  firstRecordedKey: DayKey;
   todayKey: DayKey;
   onPress: (dayKey: DayKey) => void;
 }
 
-export function CalendarCell({ dayKey, day, todayKey, onPress }: CalendarCellProps): ReactElement {
+export function CalendarCell({
+  dayKey,
+  day,
+  firstRecordedKey,
+  todayKey,
+  onPress,
+}: CalendarCellProps): ReactElement {
   const colors = useTheme();
   if (dayKey === null) {
     return <View style={styles.cell} />;
@@ -33,10 +40,11 @@ export function CalendarCell({ dayKey, day, todayKey, onPress }: CalendarCellPro
   );
 
   if (day === undefined) {
+    const isMissed = dayKey > firstRecordedKey && dayKey <= todayKey;
     return (
       <View accessible role="group" aria-label={`${dateLabel}, no card`} style={styles.cell}>
         {todayOutline}
-        <View style={[styles.tile, dayKey <= todayKey && { backgroundColor: colors.background }]}>
+        <View style={[styles.tile, isMissed && { backgroundColor: colors.background }]}>
           <Text variant="caption" color="textMuted">
             {dayOfMonth}
           </Text>

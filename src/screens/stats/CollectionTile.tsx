@@ -27,16 +27,14 @@ export function CollectionTile({
       <Text variant="overline" color="textMuted">
         {title}
       </Text>
-      <Text variant="title">
-        {count}
-        <Text variant="heading" color="textMuted">{` / ${total}`}</Text>
-      </Text>
+      <View style={styles.countRow}>
+        <Text variant="title">
+          {count}
+          <Text variant="heading" color="textMuted">{` / ${total}`}</Text>
+        </Text>
+        {hasChevron && <Icon name="chevron-right" size={20} color="textMuted" />}
+      </View>
       <View style={[styles.bar, { backgroundColor: colors.surfaceMuted }]}>{children}</View>
-      {hasChevron && (
-        <View style={styles.chevron}>
-          <Icon name="chevron-right" size={20} color="textMuted" />
-        </View>
-      )}
     </Panel>
   );
 }
@@ -44,5 +42,10 @@ export function CollectionTile({
 const styles = StyleSheet.create({
   tile: { gap: 2 },
   bar: { flexDirection: 'row', height: 8, marginTop: 4, borderRadius: 4, overflow: 'hidden' },
-  chevron: { position: 'absolute', top: 14, right: 6 },
+  countRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginRight: -10,
+  },
 });

@@ -41,7 +41,8 @@ export function MonthCalendar({ days }: MonthCalendarProps): ReactElement {
   // Null follows the current month, also when that changes while the screen stays mounted.
   const [pastMonth, setPastMonth] = useState<number | null>(null);
   const currentMonth = toMonthNumber(todayKey);
-  const firstMonth = toMonthNumber(days[0]?.dayKey ?? todayKey);
+  const firstRecordedKey = days[0]?.dayKey ?? todayKey;
+  const firstMonth = toMonthNumber(firstRecordedKey);
   const clampMonth = (month: number): number => Math.min(Math.max(month, firstMonth), currentMonth);
   const shownMonth = clampMonth(pastMonth ?? currentMonth);
 
@@ -90,6 +91,7 @@ export function MonthCalendar({ days }: MonthCalendarProps): ReactElement {
               key={weekdayIndex}
               dayKey={dayKey}
               day={dayKey === null ? undefined : findDay(days, dayKey)}
+              firstRecordedKey={firstRecordedKey}
               todayKey={todayKey}
               onPress={openDayDetail}
             />

@@ -15,7 +15,7 @@ export function StatsScreen(): ReactElement {
       {history.data ? (
         <StatsContent history={history.data} />
       ) : (
-        <LoadStatus hasFailed={history.isError} onRetry={retryFailedReads} />
+        <LoadStatus skeleton="calendar" hasFailed={history.isError} onRetry={retryFailedReads} />
       )}
     </ScrollContent>
   );

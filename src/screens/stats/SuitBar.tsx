@@ -48,7 +48,7 @@ export function SuitBar({ entry, axisMaximum }: SuitBarProps): ReactElement {
       aria-label={`${label}: ${formatCount(entry.count, 'draw')}, ${actual} of your draws, ${expected} expected`}
       style={styles.entry}
     >
-      <View style={layout.wrappingRow}>
+      <View style={hasLargeText ? styles.stackedText : layout.wrappingRow}>
         <Text style={styles.label}>{label}</Text>
         {!hasLargeText && track}
         <Text variant="caption" color="textMuted" align="right" style={styles.values}>
@@ -63,6 +63,7 @@ export function SuitBar({ entry, axisMaximum }: SuitBarProps): ReactElement {
 
 const styles = StyleSheet.create({
   entry: { gap: 6 },
+  stackedText: { alignItems: 'flex-start' },
   label: { minWidth: 70 },
   values: { minWidth: 72 },
   track: { flexGrow: 1, height: 12, borderRadius: 6 },

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Figure } from '../../components/Figure';
 import { Panel } from '../../components/Panel';
+import { pluralizeNoun } from '../../domain/labels';
 import { getCurrentStreak } from '../../domain/streaks';
 import { useTodayKey } from '../../hooks/useToday';
 import { useWrappingColumnStyle } from '../../theme/windowSize';
@@ -21,7 +22,10 @@ export function SummaryPanel({ statistics }: SummaryPanelProps): ReactElement {
   return (
     <Panel style={styles.panel}>
       <View style={[styles.pair, columnStyle]}>
-        <Figure label={'Days\nrecorded'} value={hasDraws ? daysRecorded : null} />
+        <Figure
+          label={`${pluralizeNoun(daysRecorded, 'Day')}\nrecorded`}
+          value={hasDraws ? daysRecorded : null}
+        />
         <Figure
           label={'Current\nstreak'}
           value={hasDraws ? getCurrentStreak(streaks, todayKey) : null}

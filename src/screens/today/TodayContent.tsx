@@ -24,6 +24,11 @@ interface TodayContentProps {
 export function TodayContent({ day }: TodayContentProps): ReactElement {
   const isEvening = useIsEvening();
   const timeline = useRevealTimeline(day !== null, REVEAL_DURATION_MS);
+  const footnote = (
+    <Text variant="caption" color="textMuted" align="center">
+      The card describes. What it means is yours to say.
+    </Text>
+  );
   return (
     <>
       <TodayNotices />
@@ -49,12 +54,13 @@ export function TodayContent({ day }: TodayContentProps): ReactElement {
           <EarlierDaysPanel today={day} />
           {!isEvening && <EveningSection day={day} isEvening={false} />}
           <SpreadLink dayKey={day.dayKey} />
-          <Text variant="caption" color="textMuted" align="center">
-            The card describes. What it means is yours to say.
-          </Text>
+          {footnote}
         </RevealFade>
       ) : (
-        <LogYesterdayRow />
+        <>
+          <LogYesterdayRow />
+          {footnote}
+        </>
       )}
     </>
   );

@@ -23,7 +23,7 @@ export function TodayScreen(): ReactElement {
       case 'unreadable':
         return (
           <FailurePanel
-            title="Today's record couldn't be read"
+            title="Couldn't read today's card"
             message="Your other days aren't affected. Delete this one to draw a new card for today."
           >
             <DeleteDayButton dayKey={todayKey} />
