@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { DayRow } from '../../components/DayRow';
-import { LoadStatus } from '../../components/LoadStatus';
 import { PanelSegment } from '../../components/PanelSegment';
 import { useContentPadding } from '../../components/ScrollContent';
 import { SectionTitle } from '../../components/SectionTitle';
 import { StackScreen } from '../../components/StackScreen';
 import { getCard } from '../../data/deck';
 import { getCardStatistics } from '../../domain/cardStatistics';
-import { useRetryFailedReads } from '../../hooks/useAppLifecycle';
 import { useHistory } from '../../hooks/useHistory';
 import { useScreenLinks } from '../../hooks/useScreenLinks';
 import { GAP } from '../../theme/layout';
 import type { MainScreenProps } from '../../types/navigation';
+import { LoadStatus } from '../common/LoadStatus';
 import { CardOverview } from './CardOverview';
 import { CardRecordSection } from './CardRecordSection';
 import { useScrollToHistory } from './useScrollToHistory';
@@ -23,7 +22,6 @@ export function CardDetailScreen({
 }: MainScreenProps<'CardDetail'>): ReactElement {
   const { cardId, startsAtHistory = false } = route.params;
   const history = useHistory();
-  const retryFailedReads = useRetryFailedReads();
   const padding = useContentPadding();
   const { openDayDetail } = useScreenLinks();
   const { listRef, handleHistoryLayout } = useScrollToHistory(startsAtHistory);
@@ -39,7 +37,7 @@ export function CardDetailScreen({
         {cardStatistics ? (
           <CardRecordSection cardStatistics={cardStatistics} />
         ) : (
-          <LoadStatus hasFailed={history.isError} onRetry={retryFailedReads} />
+          <LoadStatus hasFailed={history.isError} />
         )}
       </View>
     </View>

@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { LoadStatus } from '../../components/LoadStatus';
 import { Pill } from '../../components/Pill';
 import { ScreenTitle } from '../../components/ScreenTitle';
 import { ScrollContent } from '../../components/ScrollContent';
 import { CARD_COUNT } from '../../domain/deckStructure';
-import { useRetryFailedReads } from '../../hooks/useAppLifecycle';
 import { useHistory } from '../../hooks/useHistory';
 import { GAP, SCREEN_PADDING } from '../../theme/layout';
+import { LoadStatus } from '../common/LoadStatus';
 import { SortedDeck } from './SortedDeck';
 
 export function CardsScreen(): ReactElement {
   const history = useHistory();
-  const retryFailedReads = useRetryFailedReads();
   const statistics = history.data?.statistics;
   return (
     <>
@@ -30,7 +28,7 @@ export function CardsScreen(): ReactElement {
         <SortedDeck statistics={statistics} />
       ) : (
         <ScrollContent>
-          <LoadStatus skeleton="list" hasFailed={history.isError} onRetry={retryFailedReads} />
+          <LoadStatus skeleton="list" hasFailed={history.isError} />
         </ScrollContent>
       )}
     </>

@@ -1,17 +1,16 @@
 import { useEffect, type ReactElement } from 'react';
 import { DayLogPanel } from '../../components/DayLogPanel';
-import { LoadStatus } from '../../components/LoadStatus';
 import { Notice } from '../../components/Notice';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StackScreen } from '../../components/StackScreen';
 import { formatLongDate, formatShortDate, formatWeekday } from '../../domain/dateFormat';
 import { getStoredValue } from '../../domain/stored';
-import { useRetryFailedReads } from '../../hooks/useAppLifecycle';
 import { useDay } from '../../hooks/useDay';
 import { useScreenLinks } from '../../hooks/useScreenLinks';
 import { useSpread } from '../../hooks/useSpread';
 import { useIsCompactWindow } from '../../theme/windowSize';
 import type { MainScreenProps } from '../../types/navigation';
+import { LoadStatus } from '../common/LoadStatus';
 import { DayCardPanel } from './DayCardPanel';
 import { DeleteDayButton } from '../common/DeleteDayButton';
 import { SpreadSummary } from './SpreadSummary';
@@ -23,7 +22,6 @@ export function DayDetailScreen({ navigation, route }: MainScreenProps<'DayDetai
     : formatLongDate(dayKey);
   const dayQuery = useDay(dayKey);
   const spreadQuery = useSpread(dayKey);
-  const retryFailedReads = useRetryFailedReads();
   const { openLogDay } = useScreenLinks();
   const day = getStoredValue(dayQuery.data);
   const spread = spreadQuery.data;
@@ -56,7 +54,7 @@ export function DayDetailScreen({ navigation, route }: MainScreenProps<'DayDetai
             <DeleteDayButton dayKey={dayKey} />
           </>
         ) : (
-          <LoadStatus hasFailed={hasFailed} onRetry={retryFailedReads} />
+          <LoadStatus hasFailed={hasFailed} />
         )}
       </ScrollContent>
     </StackScreen>

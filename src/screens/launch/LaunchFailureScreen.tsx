@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { LoadStatus } from '../../components/LoadStatus';
-import { useRetryFailedReads } from '../../hooks/useAppLifecycle';
+import { LoadStatus } from '../common/LoadStatus';
 import { StandaloneScreen } from './StandaloneScreen';
 
 export function LaunchFailureScreen(): ReactElement {
-  const retryFailedReads = useRetryFailedReads();
   return (
     <StandaloneScreen>
-      <LoadStatus hasFailed onRetry={retryFailedReads} />
+      <LoadStatus hasFailed />
     </StandaloneScreen>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Platform, StatusBar } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { LoadStatus } from '../../components/LoadStatus';
 import { getStoredValue } from '../../domain/stored';
 import { useDay } from '../../hooks/useDay';
 import type { RootScreenProps } from '../../types/navigation';
+import { LoadStatus } from '../common/LoadStatus';
 import { LogDayForm } from './LogDayForm';
 import { ModalLayout } from './ModalLayout';
 
@@ -21,7 +21,7 @@ export function LogDayScreen({ navigation, route }: RootScreenProps<'LogDay'>): 
         <LogDayForm day={day} />
       ) : (
         <ModalLayout onCancel={navigation.goBack}>
-          <LoadStatus hasFailed={!dayQuery.isPending} onRetry={dayQuery.refetch} />
+          <LoadStatus hasFailed={!dayQuery.isPending} />
         </ModalLayout>
       )}
     </SafeAreaProvider>

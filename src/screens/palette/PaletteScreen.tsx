@@ -1,22 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { LoadStatus } from '../../components/LoadStatus';
 import { ScrollContent, useContentPadding } from '../../components/ScrollContent';
 import { StackScreen } from '../../components/StackScreen';
 import { Text } from '../../components/Text';
 import { LUCKY_COLOR_COUNT } from '../../domain/deckStructure';
-import { useRetryFailedReads } from '../../hooks/useAppLifecycle';
 import { useHistory } from '../../hooks/useHistory';
 import { useSettings } from '../../hooks/useSettings';
 import { GAP } from '../../theme/layout';
 import type { MainScreenProps } from '../../types/navigation';
+import { LoadStatus } from '../common/LoadStatus';
 import { listFamilySections } from './colorFamilies';
 import { FamilyPanel } from './FamilyPanel';
 
 export function PaletteScreen({ navigation }: MainScreenProps<'Palette'>): ReactElement {
   const history = useHistory();
   const { reversalsEnabled } = useSettings();
-  const retryFailedReads = useRetryFailedReads();
   const padding = useContentPadding();
   const [sections] = useState(listFamilySections);
   const statistics = history.data?.statistics;
@@ -50,7 +48,7 @@ export function PaletteScreen({ navigation }: MainScreenProps<'Palette'>): React
         />
       ) : (
         <ScrollContent>
-          <LoadStatus hasFailed={history.isError} onRetry={retryFailedReads} />
+          <LoadStatus hasFailed={history.isError} />
         </ScrollContent>
       )}
     </StackScreen>

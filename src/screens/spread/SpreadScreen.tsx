@@ -1,24 +1,22 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { FailurePanel } from '../../components/FailurePanel';
-import { LoadStatus } from '../../components/LoadStatus';
 import { ScrollContent } from '../../components/ScrollContent';
 import { StackScreen } from '../../components/StackScreen';
 import { getStoredValue } from '../../domain/stored';
-import { useRetryFailedReads } from '../../hooks/useAppLifecycle';
 import { useSpread } from '../../hooks/useSpread';
 import type { MainScreenProps } from '../../types/navigation';
+import { LoadStatus } from '../common/LoadStatus';
 import { SpreadContent } from './SpreadContent';
 
 /** Stores under the day key in its route, even if the day boundary passes while it is open. */
 export function SpreadScreen({ navigation, route }: MainScreenProps<'Spread'>): ReactElement {
   const { dayKey } = route.params;
   const { data: stored, isError } = useSpread(dayKey);
-  const retryFailedReads = useRetryFailedReads();
 
   function renderBody(): ReactElement {
     if (stored === undefined) {
-      return <LoadStatus hasFailed={isError} onRetry={retryFailedReads} />;
+      return <LoadStatus hasFailed={isError} />;
     }
     if (stored.status === 'unreadable') {
       return (

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { FailurePanel } from '../../components/FailurePanel';
-import { LoadStatus } from '../../components/LoadStatus';
 import { ScrollContent } from '../../components/ScrollContent';
 import { getStoredValue } from '../../domain/stored';
-import { useRetryFailedReads } from '../../hooks/useAppLifecycle';
 import { useTodayDraw, useTodayKey } from '../../hooks/useToday';
 import { DeleteDayButton } from '../common/DeleteDayButton';
+import { LoadStatus } from '../common/LoadStatus';
 import { StreakPill } from './StreakPill';
 import { TodayContent } from './TodayContent';
 import { TodayHeader } from './TodayHeader';
@@ -13,13 +12,12 @@ import { TodayHeader } from './TodayHeader';
 export function TodayScreen(): ReactElement {
   const todayKey = useTodayKey();
   const draw = useTodayDraw();
-  const retryFailedReads = useRetryFailedReads();
 
   function renderBody(): ReactElement {
     switch (draw.status) {
       case 'loading':
       case 'failed':
-        return <LoadStatus hasFailed={draw.status === 'failed'} onRetry={retryFailedReads} />;
+        return <LoadStatus hasFailed={draw.status === 'failed'} />;
       case 'unreadable':
         return (
           <FailurePanel

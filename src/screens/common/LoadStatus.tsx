@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GAP, PANEL_RADIUS } from '../theme/layout';
-import { useTheme } from '../theme/useTheme';
-import { Button } from './Button';
-import { FailurePanel } from './FailurePanel';
+import { Button } from '../../components/Button';
+import { FailurePanel } from '../../components/FailurePanel';
+import { useRetryFailedReads } from '../../hooks/useAppLifecycle';
+import { GAP, PANEL_RADIUS } from '../../theme/layout';
+import { useTheme } from '../../theme/useTheme';
 
 interface LoadStatusProps {
   hasFailed: boolean;
-  onRetry: () => void;
   skeleton?: keyof typeof SKELETONS;
 }
 
@@ -19,19 +19,16 @@ const SKELETONS = {
 };
 
 /** Replaces a screen's content until its data is loaded: a skeleton, or the read failure. */
-export function LoadStatus({
-  hasFailed,
-  onRetry,
-  skeleton = 'card',
-}: LoadStatusProps): ReactElement {
+export function LoadStatus({ hasFailed, skeleton = 'card' }: LoadStatusProps): ReactElement {
   const colors = useTheme();
+  const retryFailedReads = useRetryFailedReads();
   if (hasFailed) {
     return (
       <FailurePanel
         title="Couldn't open your journal"
         message="Nothing has been changed or removed."
       >
-        <Button label="Try again" onPress={onRetry} />
+        <Button label="Try again" onPress={retryFailedReads} />
       </FailurePanel>
     );
   }
