@@ -24,7 +24,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[layout.center, styles.button]}
     >
       <Icon name={icon} size={size} color={isDisabled ? 'border' : 'text'} />

@@ -48,7 +48,7 @@ export function LinkRow({
   ...rowProps
 }: LinkRowProps): ReactElement {
   return (
-    <Touchable aria-label={accessibleName} onPress={() => onPress()}>
+    <Touchable aria-label={accessibleName} onPress={onPress}>
       <ListRow
         {...rowProps}
         style={[styles.linkRow, style]}

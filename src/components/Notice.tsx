@@ -33,7 +33,7 @@ export function NoticeRow({
     </ListRow>
   );
   return action ? (
-    <Touchable aria-label={`${action.label}. ${message}`} onPress={() => action.onPress()}>
+    <Touchable aria-label={`${action.label}. ${message}`} onPress={action.onPress}>
       {row}
     </Touchable>
   ) : (

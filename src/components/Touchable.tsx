@@ -8,7 +8,9 @@ import {
 } from 'react-native';
 import { PRESSED_OPACITY } from '../theme/layout';
 
-interface TouchableProps extends Omit<PressableProps, 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  /** Receives no event, so a function with optional parameters can be passed directly. */
+  onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -16,11 +18,13 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 export function Touchable({
   style,
   role = 'button',
+  onPress,
   ...pressableProps
 }: TouchableProps): ReactElement {
   return (
     <Pressable
       role={role}
+      onPress={() => onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...pressableProps}
     />
