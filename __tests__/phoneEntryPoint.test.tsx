@@ -1,17 +1,9 @@
+import './support/nativeLibraryMocks';
 import { notifeeDouble } from './support/notifeeDouble';
 import notifee, { EventType } from '@notifee/react-native';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
-
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest'),
-);
-jest.mock('@react-native-clipboard/clipboard', () =>
-  require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
-);
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 
 const TODAY_KEY = '2027-01-23';
 

@@ -1,17 +1,9 @@
+import '../../__tests__/support/nativeLibraryMocks';
 import '../../__tests__/support/notifeeDouble';
 import Clipboard from '@react-native-clipboard/clipboard';
 import { render, screen } from '@testing-library/react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import { createNativeServices } from './createNativeServices';
-
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest'),
-);
-jest.mock('@react-native-clipboard/clipboard', () =>
-  require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
-);
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 
 it('copies text to the system clipboard', async () => {
   await createNativeServices().clipboard.copyText('#F2B84B');
