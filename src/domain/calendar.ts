@@ -1,7 +1,7 @@
 import type { DayKey } from '../types/time';
 import { addDays } from './dayKey';
 
-export const DAYS_PER_WEEK = 7;
+const DAYS_PER_WEEK = 7;
 export const MONTHS_PER_YEAR = 12;
 
 /** Returns the number of months from January of year 0 to the month of `dayKey`. */

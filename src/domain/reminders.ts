@@ -12,7 +12,7 @@ export const REMINDER_BODIES: Record<ReminderId, string> = {
 };
 
 /** With the morning trigger, this stays under Android's limit of 50 pending triggers. */
-export const EVENING_SERIES_LENGTH = 45;
+const EVENING_SERIES_LENGTH = 45;
 
 function getOccurrence(dayKey: DayKey, time: TimeOfDay, timeZone: string): ReminderOccurrence {
   const isAfterMidnight = toUtcDate(time).getUTCHours() < DAY_BOUNDARY_HOUR;

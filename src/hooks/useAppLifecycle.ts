@@ -4,7 +4,7 @@ import { launchApp, refreshToday, resumeApp, retryFailedReads } from '../state/l
 import { useAppStore, useRuntime } from './useRuntime';
 
 /** Timers ignore clock and zone changes, so polling replaces one timer set for 04:00. */
-export const CLOCK_POLL_INTERVAL_MS = 10_000;
+const CLOCK_POLL_INTERVAL_MS = 10_000;
 
 /** Loads the launch state, then keeps it aligned with the clock and with the system. */
 export function useAppLifecycle(): void {
